@@ -1,0 +1,29 @@
+// Mail and account providers. Products that share one sign-in share one row.
+// Columns: name | host words | message names | domains. See ../table.js for the syntax.
+export const MAIL_BRANDS = `
+AOL | aol? | AOL | aol.com aol.co.uk aol.de
+Apple | apple? appleid icloud itunes applepay | Apple?, Apple ID, Apple Pay, Apple Account, iCloud,
+  iTunes | apple.com apple.co apple.news apple.com.cn icloud.com icloud.com.cn itunes.com me.com
+  mac.com mzstatic.com cdn-apple.com
+Google | google gmail | Google, Gmail | google.com google.co.uk google.ie google.ca google.com.au
+  google.co.nz google.de google.fr google.it google.es google.pt google.nl google.be google.ch
+  google.at google.se google.no google.dk google.fi google.pl google.cz google.sk google.hu
+  google.ro google.bg google.gr google.hr google.rs google.si google.lt google.lv google.ee
+  google.ru google.com.ua google.com.tr google.co.il google.ae google.com.sa google.com.eg
+  google.co.ma google.dz google.co.za google.com.ng google.co.ke google.com.gh google.co.in
+  google.com.pk google.com.bd google.lk google.co.jp google.co.kr google.cn google.com.hk
+  google.com.tw google.com.sg google.com.my google.co.id google.co.th google.com.vn google.com.ph
+  google.com.br google.com.mx google.com.ar google.cl google.com.co google.com.pe google.co.ve
+  google.com.ec google.com.uy google.org google.dev gmail.com googlemail.com g.co g.page
+  maps.app.goo.gl gstatic.com android.com chrome.com withgoogle.com googleblog.com googlesource.com
+  googleadservices.com googletagmanager.com google-analytics.com googlesyndication.com
+  googlevideo.com thinkwithgoogle.com blog.google about.google safety.google ai.google
+Microsoft | microsoft microsoftonline office365 microsoft365 outlook? hotmail onedrive sharepoint
+  xbox? | Microsoft, Outlook?, Hotmail, Office 365, OneDrive, Xbox | microsoft.com
+  microsoftonline.com microsoft365.com office.com office.net office365.com outlook.com live.com
+  live.co.uk hotmail.com hotmail.co.uk hotmail.fr hotmail.de hotmail.it hotmail.es msn.com bing.com
+  onedrive.com windows.com azure.com skype.com xbox.com aka.ms msft.it cloud.microsoft msauth.net
+  msftauth.net microsoftstore.com windowsazure.com windowsupdate.com onenote.com
+Yahoo | yahoo | Yahoo | yahoo.com yahoo.co.jp yahoo.co.uk yahoo.fr yahoo.de yahoo.es yahoo.it
+  yahoo.ca yahoo.com.au yahoo.com.br yahoo.co.in yahoo.net ymail.com yahooinc.com yimg.com yhoo.it
+`;
