@@ -1,0 +1,64 @@
+import { findCodes } from './message/findCodes.js';
+import { findLinks, repairLinks, replaceSpans } from './message/findLinks.js';
+import { cleanText } from './message/normalizeText.js';
+
+const MASK = '••••••';
+
+// The value runs to the next Wi-Fi key, since some generators do not escape a semicolon.
+const WIFI_PASSWORD = /((?:WIFI:|;)\s*P:)((?:\\[^]|(?!;\s*(?:[TSHEAIRK]|PH2):|;{1,2}\s*$)[^])+)/gi;
+const AUTHENTICATOR_SECRET = /([?&;](?:secret|data)=)([^&\n]+)/gi;
+const LINK_SECRET = /([?&](?:code|otp|passcode|password|pin|pwd|secret|token)=)([^&]+)/gi;
+const USERINFO = /^[^/?#\\]*@/;
+// Userinfo that findLinks does not cover: after a scheme such as ftp, or before a bare host.
+const OTHER_USERINFO = /(?<=:\/\/)[^\s/?#]*@|(?<!\S)[\w.-]+:[^\s/@]+@(?=[\w.-]+\/)/g;
+
+/** The mask has a fixed length, to hide that of `secret`, unless `secret` is shorter. */
+function createMask(secret) {
+  return MASK.slice(0, secret.length);
+}
+
+function maskLabeledValues(text, pattern) {
+  return text.replace(pattern, (_, label, secret) => label + createMask(secret));
+}
+
+function maskPayloadSecrets(text) {
+  const maskedText = /WIFI:/i.test(text) ? maskLabeledValues(text, WIFI_PASSWORD) : text;
+  return /otpauth/i.test(text) ? maskLabeledValues(maskedText, AUTHENTICATOR_SECRET) : maskedText;
+}
+
+/** `codes` holds the text's one-time codes, which a sign-in link often repeats in its path. */
+function maskAddress(address, codes) {
+  const publicAddress = address.replace(USERINFO, '').split('#')[0];
+  return maskLabeledValues(publicAddress, LINK_SECRET).replace(/(?<=[/=])[a-z\d-]+/gi, (value) =>
+    codes.has(value.replace(/-/g, '')) ? createMask(value) : value,
+  );
+}
+
+function maskCodesAndLinks(text) {
+  const links = findLinks(text);
+  const textWithoutLinks = replaceSpans(text, links, ({ start, end }) =>
+    MASK[0].repeat(end - start),
+  );
+  const codeSpans = findCodes(textWithoutLinks);
+  const codes = new Set(
+    codeSpans.map(({ start, end }) => text.slice(start, end).replace(/[ -]/g, '')),
+  );
+  const spans = [...links, ...codeSpans].sort((first, second) => first.start - second.start);
+  return replaceSpans(text, spans, ({ start, end, address }) =>
+    address
+      ? text.slice(start, end - address.length) + maskAddress(address, codes)
+      : createMask(text.slice(start, end)),
+  );
+}
+
+/**
+ * Returns `input` with one-time codes, passwords and authenticator secrets masked, and without
+ * the userinfo and fragment of its links. The result is never longer than `input`. Every `kind`
+ * is treated alike, because a message can quote a QR payload and a QR code can hold a message.
+ */
+export function maskSecrets(kind, input) {
+  // Invisible characters inside a code or a link would otherwise hide it.
+  const text = repairLinks(cleanText(input));
+  const maskedText = maskCodesAndLinks(maskPayloadSecrets(text).replace(OTHER_USERINFO, ''));
+  return maskedText === text ? input : maskedText;
+}

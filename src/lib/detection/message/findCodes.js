@@ -1,0 +1,95 @@
+// Western, Arabic-Indic, Persian, Devanagari and Bengali digits.
+const DIGIT = '[\\d\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u096f\\u09e6-\\u09ef]';
+
+const PUBLIC_CODE_TYPE =
+  '(?:promo|promotion|discount|coupon|offer|post|postal|zip|area|sort|qr|bar|dress|error)';
+const SECRET_NOUN = `(?:(?<!${PUBLIC_CODE_TYPE} ?)code|otp|pin|password|passwd|pwd|passphrase|token)`;
+
+const CODE_CONTEXT = new RegExp(
+  [
+    `(?<!${PUBLIC_CODE_TYPE} ?)codes?(?![a-z])`,
+    '(?<![a-z])(?:otp|m?pin|m?tan|tac|2fa|mfa|pwd|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
+    'pass(?:w|phrase)|one.?time|verif|authenticat|authori[sz]|activation|security n|(?:log|sign).?(?:in|on)\\b',
+    'to (?:confirm|approve|reset|access|complete)\\b',
+    'c[oó]digo|codice|kennwort|contraseña|mot de passe|şifre|mã |код|пароль|κωδικ|קוד|رمز|كود|کد',
+    'कोड|ओटीपी|รหัส|[证證密态態認认][码碼]|コード|認証|パスワード|인증',
+  ].join('|'),
+  'i',
+);
+
+// Numbers that a reader needs in order to judge the message.
+const PUBLIC_NUMBER = [
+  '(?:[$£€₹¥₦]|(?:rs|inr|usd|gbp|eur|aud|cad|aed|sgd|ksh|ngn)\\.?) ?\\d[\\d,]*(?:\\.\\d\\d?(?!\\d))?',
+  '\\d{1,9}\\.\\d\\d(?!\\d)',
+  '\\d{1,2}[-/.](?:\\d{1,2}|[a-z]{3})[-/.](?:20)?\\d\\d(?!\\d)|20\\d\\d[-/]\\d\\d[-/]\\d\\d(?!\\d)',
+  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6} (?:\\d\\d?,? )?20\\d\\d(?!\\d)',
+  '\\+\\d{1,3}(?:[ -]\\(?\\d{1,4}\\)?){1,2}[ -]\\d{3,6}(?!\\d)|(?:1[ .-])?\\(?\\d{3}\\)?[ .-]\\d{3}[ .-]\\d{4}(?!\\d)',
+  '(?:0\\d{2,4}|1[38]00)[ -]\\d{3,4}[ -]?\\d{3,4}(?!\\d)',
+  '(?:ending(?: in| with)? ?|[x*]{2,16})\\d{3,4}(?![a-z\\d])|(?:stop|help) to \\d{4,6}',
+  '\\d{1,3}-?(?:st|nd|rd|th|am|pm|sec|second|min|minute|hr|hour|day|digit|step|factor|[gm]b)s?(?![a-z\\d])',
+].join('|');
+
+const CODE = [
+  `${DIGIT}{3,4}(?:(?: - |[ -])${DIGIT}{3,4}){1,2}`,
+  `\\d\\d(?:[ -]\\d\\d){1,3}|\\d(?:[ -]\\d){3,7}`,
+  `${DIGIT}{4,9}`,
+  // Letters and digits, in one group or several.
+  '(?=[a-z-]{0,14}\\d)[a-z\\d]{3,5}(?:-[a-z\\d]{3,5}){1,3}',
+  '(?=[a-z]{0,9}\\d)(?=\\d{0,9}[a-z])[a-z\\d]{4,10}',
+].join('|');
+
+const NUMBER_OR_CODE = new RegExp(`(?<![a-z\\d])(?:${PUBLIC_NUMBER}|(${CODE})(?![a-z\\d]))`, 'gi');
+
+// In "your code is valid" and the like, the word after "is" is not the secret.
+const ORDINARY_WORD =
+  '(?:[a-z]+(?:ed|ing)|a|about|an|below|case|confidential|correct|due|for|good|in|incorrect|invalid|no|not|now|on|only|personal|private|ready|reset|same|secret|sent|set|still|strictly|the|to|too|valid|weak|wrong|your)(?![^\\s.,!?])';
+
+// Each pattern ends with its one capture group, the secret.
+const LABELED_SECRETS = [
+  new RegExp(
+    `(?:password|passwd|pwd|passphrase|passcode)(?: is)?(?: ?[:=]\\s{0,3}|(?<=is) (?!${ORDINARY_WORD}))([^\\s•]*[^\\s•.,])`,
+    'gi',
+  ),
+  new RegExp(
+    `${SECRET_NOUN}(?:(?: is)? ?[:=]\\s{0,3}| is (?!${ORDINARY_WORD})| ?(?=\\d{4}))["']?([a-z\\d][a-z\\d-]{2,30}[a-z\\d])`,
+    'gi',
+  ),
+  /(?<![Pp]romo |iscount )(?:[Cc]ode|OTP|PIN) ([A-Z]{5,8}|[A-Z]{3,4}-[A-Z]{3,4})\b/g,
+  new RegExp(
+    `\\b(?!(?:this|that|here|what|below|above|following|which) )([a-z\\d][a-z\\d-]{3,15})(?= is (?:your|the) (?:\\S{1,30} ){0,4}(?:pass)?${SECRET_NOUN})`,
+    'gi',
+  ),
+];
+
+function findCapturedSpans(text, pattern) {
+  return [...text.matchAll(pattern)]
+    .filter((match) => match[1] !== undefined)
+    .map((match) => {
+      const end = match.index + match[0].length;
+      return { start: end - match[1].length, end };
+    });
+}
+
+function mergeOverlappingSpans(spans) {
+  const mergedSpans = [];
+  for (const span of [...spans].sort((first, second) => first.start - second.start)) {
+    const previousSpan = mergedSpans[mergedSpans.length - 1];
+    if (previousSpan && span.start <= previousSpan.end) {
+      previousSpan.end = Math.max(previousSpan.end, span.end);
+    } else {
+      mergedSpans.push({ ...span });
+    }
+  }
+  return mergedSpans;
+}
+
+/**
+ * Returns the `{ start, end }` spans of the one-time codes and passwords in `text`, in order.
+ * Once a text mentions a code, anything shaped like one counts wherever it stands, because
+ * masking an order number by mistake costs less than missing a code.
+ */
+export function findCodes(text) {
+  if (!CODE_CONTEXT.test(text)) return [];
+  const patterns = [NUMBER_OR_CODE, ...LABELED_SECRETS];
+  return mergeOverlappingSpans(patterns.flatMap((pattern) => findCapturedSpans(text, pattern)));
+}

@@ -1,0 +1,46 @@
+import { findBrandMentions } from './brandMentions.js';
+import { extractLinks } from './extractLinks.js';
+import { findProperNames, getLinkRelation } from './linkRelation.js';
+import { tokenize } from './tokenize.js';
+
+/** A listed brand's domains are known, so its name on any other site is no sign of honesty. */
+function removeBrandTokens(tokens, mentions) {
+  const remainingTokens = [...tokens];
+  for (const { start, end } of mentions) remainingTokens.fill({ text: '', word: '.' }, start, end);
+  return remainingTokens;
+}
+
+/**
+ * Builds the record that all message rules share:
+ * - `words`: the tokens' words, each with a space on both sides, for findPhrase
+ * - `links`: the analyzeLink result of each link, with its `relation` (see getLinkRelation)
+ * - `mentions`: the brands that the text names; `sender` is the one it speaks as, or null
+ */
+export function parseMessage(text) {
+  const { links, prose } = extractLinks(text);
+  const tokens = tokenize(prose);
+  const mentions = findBrandMentions(tokens);
+  const properNames = links.length > 0 ? findProperNames(removeBrandTokens(tokens, mentions)) : [];
+  return {
+    text,
+    prose,
+    tokens,
+    words: ` ${tokens.map(({ word }) => word).join(' ')} `,
+    links: links.map((analysis) => ({
+      ...analysis,
+      relation: getLinkRelation(analysis, properNames),
+    })),
+    mentions,
+    sender: mentions.find(({ isClaim }) => isClaim) ?? null,
+  };
+}
+
+/** Returns the link record of the first link in `message` with one of `relations`, or null. */
+export function findLinkByRelation(message, relations) {
+  return message.links.find(({ relation }) => relations.includes(relation))?.link ?? null;
+}
+
+/** Returns a link whose owner neither the lists nor the text account for, or null. */
+export function findUnverifiedLink(message) {
+  return findLinkByRelation(message, ['unrelated', 'hidden', 'chat']);
+}
