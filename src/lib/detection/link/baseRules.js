@@ -13,12 +13,12 @@ export function matchPunycodeHost({ host, unicodeHost }) {
   return unicodeHost === host ? null : { params: { host, unicodeHost } };
 }
 
-export function matchAtSign({ url, host, hasUserinfo, path, query, fragment, siteOwner }) {
+export function matchAtSign({ url, host, hasUserinfo, path, query, fragment, isKnownSite }) {
   if (!url.includes('@')) return null;
   if (hasUserinfo) return { variant: 'userinfo', params: { host } };
 
   const hasOnlyHandles = !/[^/]@/.test(path) && !`${query}${fragment}`.includes('@');
-  return hasOnlyHandles && siteOwner !== null ? null : { params: {} };
+  return hasOnlyHandles && isKnownSite ? null : { params: {} };
 }
 
 export function matchBrandMismatch(link) {

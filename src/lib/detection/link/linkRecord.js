@@ -78,6 +78,7 @@ export function createLinkRecord(urlParts, wrapperNames) {
     hostingDomain,
     isShortener,
     isUserContent,
+    isKnownSite: !isCustomerSite && (siteOwner !== null || isUserContent || isShortener),
     siteOwner,
     owner: isUserContent || isShortener ? null : siteOwner,
     wrapperNames,
