@@ -35,3 +35,12 @@ export class ProviderError extends ApiError {
     super(502, 'provider_failed', `The ${providerName} request failed: ${reason}.`);
   }
 }
+
+export class DatabaseUnavailableError extends ApiError {
+  name = 'DatabaseUnavailableError';
+
+  constructor(cause) {
+    super(503, 'database_unavailable', 'The database is unavailable.');
+    this.cause = cause;
+  }
+}
