@@ -35,7 +35,7 @@ function getInstallId(request) {
 
 function requireBearerToken(request, response, next) {
   if (!hasBearerToken(request)) {
-    throw new ApiError(401, 'entitlement_required', 'Authorization must hold a bearer token.');
+    throw new ApiError(401, 'invalid_entitlement', 'Authorization must hold a bearer token.');
   }
   next();
 }

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+
+import express from 'express';
+
+import { createStandInAnalysis } from './standInAnalysis.js';
+import { startHttpServer } from './startHttpServer.js';
+
+function findRequestError({ model, messages, stream, response_format: responseFormat } = {}) {
+  if (!model) return 'model is required.';
+  if (!Array.isArray(messages) || typeof messages.at(-1)?.content !== 'string') {
+    return 'messages must end with a text message.';
+  }
+  if (stream) return 'The stand-in does not support streaming.';
+  if (responseFormat?.type === 'json_schema' && !responseFormat.json_schema?.name) {
+    return 'response_format.json_schema.name is required.';
+  }
+  return null;
+}
+
+function createCompletion(request, response) {
+  const message = findRequestError(request.body);
+  if (message) {
+    response.status(400).json({ error: { message, type: 'invalid_request_error', code: 400 } });
+    return;
+  }
+  const { model, messages } = request.body;
+  const content = JSON.stringify(createStandInAnalysis(messages.at(-1).content));
+  response.json({
+    id: `chatcmpl-${randomUUID()}`,
+    object: 'chat.completion',
+    model,
+    choices: [{ index: 0, message: { role: 'assistant', content }, finish_reason: 'stop' }],
+  });
+}
+
+/** Starts a stand-in for a chat completions server. `url` is an origin; the API is under /v1. */
+export async function startChatCompletionsStub({ port, host } = {}) {
+  const app = express();
+  app.post('/v1/chat/completions', express.json(), createCompletion);
+  return startHttpServer(app, { port, host });
+}
