@@ -1,10 +1,12 @@
 import { BRAND_TABLES } from './brands/index.js';
-import { parseRows, parseWords } from './table.js';
+import { OTHER_ORGANIZATION_TABLES } from './others/index.js';
+import { parseCells, parseDomains, parsePhrases, parseRows, parseWords } from './table.js';
 
 const AMBIGUITY_MARKER = '?';
 
 let brands;
-let ownersByDomain;
+let brandsByDomain;
+let otherRowsByDomain;
 
 function parseHostWord(entry) {
   return {
@@ -20,22 +22,33 @@ function parseMessageName(entry) {
   };
 }
 
-function parseBrandTable({ category, table }) {
-  return parseRows(table).map(([name, hostWords, messageNames, domains]) => ({
-    name: name.trim(),
+function parseBrand(row, category) {
+  const [name, hostWords, messageNames] = parseCells(row);
+  return {
+    name,
     category,
-    domains: parseWords(domains),
+    domains: parseDomains(row),
     hostWords: parseWords(hostWords).map(parseHostWord),
-    messageNames: messageNames.split(',').map((entry) => parseMessageName(entry.trim())),
-  }));
+    messageNames: parsePhrases(messageNames).map(parseMessageName),
+  };
 }
 
-function buildOwnerIndex() {
+function indexByDomain(entries, getDomains) {
   const index = new Map();
-  for (const organization of getBrands()) {
-    for (const domain of organization.domains) index.set(domain, organization);
-  }
+  entries.forEach((entry) => getDomains(entry).forEach((domain) => index.set(domain, entry)));
   return index;
+}
+
+function findBrand(domain) {
+  brandsByDomain ??= indexByDomain(getBrands(), (brand) => brand.domains);
+  return brandsByDomain.get(domain) ?? null;
+}
+
+// The index holds unparsed rows, because building every record would double its build time.
+function findOtherOrganization(domain) {
+  otherRowsByDomain ??= indexByDomain(OTHER_ORGANIZATION_TABLES.flatMap(parseRows), parseDomains);
+  const row = otherRowsByDomain.get(domain);
+  return row ? { name: parseCells(row)[0], domains: parseDomains(row) } : null;
 }
 
 /**
@@ -43,7 +56,9 @@ function buildOwnerIndex() {
  * `{ name, category, domains, hostWords, messageNames }`. Every call returns the same records.
  */
 export function getBrands() {
-  brands ??= BRAND_TABLES.flatMap(parseBrandTable);
+  brands ??= BRAND_TABLES.flatMap(({ category, table }) =>
+    parseRows(table).map((row) => parseBrand(row, category)),
+  );
   return brands;
 }
 
@@ -53,10 +68,10 @@ export function getBrands() {
  * `{ name, domains }`. The caller must check the host against userContent.js before trusting it.
  */
 export function findOwner(host) {
-  ownersByDomain ??= buildOwnerIndex();
   let labelStart = 0;
   do {
-    const owner = ownersByDomain.get(host.slice(labelStart));
+    const domain = host.slice(labelStart);
+    const owner = findBrand(domain) ?? findOtherOrganization(domain);
     if (owner) return owner;
     labelStart = host.indexOf('.', labelStart) + 1;
   } while (labelStart > 0);

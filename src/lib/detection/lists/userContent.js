@@ -75,27 +75,30 @@ zyns.com zzux.com
 `;
 
 const FORMS = `
-123formbuilder.com airtable.com alchemer.com app.smartsheet.com campaign-archive.com
+123formbuilder.com airtable.com alchemer.com app.smartsheet.com calendly.com campaign-archive.com
 cognitoforms.com conta.cc customervoice.microsoft.com eepurl.com emailmeform.com fillout.com
 form.asana.com form.run forms.app forms.clickup.com forms.cloud.microsoft forms.gle
 forms.microsoft.com forms.monday.com forms.office.com forms.yandex.com forms.yandex.ru
-forms.zohopublic.com forms.zohopublic.eu formsite.com formspree.io formstack.com hsforms.com
-involve.me jotform.com jotform.me jotformeu.com list-manage.com lp.constantcontactpages.com
-mailchi.mp paperform.co qualtrics.com questionpro.com research.net sibforms.com smartsurvey.co.uk
-survey.zohopublic.com surveygizmo.com surveyheart.com surveymonkey.co.uk surveymonkey.com
-surveysparrow.com survio.com tally.so typeform.com wufoo.com zfrmz.com
+forms.zoho.com forms.zohopublic.com forms.zohopublic.eu formsite.com formspree.io formstack.com
+hsforms.com involve.me jotform.com jotform.me jotformeu.com list-manage.com
+lp.constantcontactpages.com mailchi.mp paperform.co qualtrics.com questionpro.com research.net
+sibforms.com smartsurvey.co.uk survey.zoho.com survey.zohopublic.com surveygizmo.com surveyheart.com
+surveymonkey.co.uk surveymonkey.com surveysparrow.com survio.com tally.so typeform.com wufoo.com
+zfrmz.com
 `;
 
 const DOCUMENTS = `
-acrobat.adobe.com anyflip.com bitbucket.org calameo.com canva.com canva.link cdn.ampproject.org
-coda.io codepen.io datastudio.google.com doc.clickup.com docdroid.net docs.google.com docs.qq.com
-docsend.com documentcloud.adobe.com evernote.com express.adobe.com fliphtml5.com flipsnack.com
-gamma.app github.com gitlab.com googleusercontent.com graph.org groups.google.com hackmd.io
-heyzine.com indd.adobe.com issuu.com jsbin.com jsfiddle.net justpaste.it lookerstudio.google.com
-my.salesforce-sites.com my.site.com my.visme.co notion.so padlet.com pastebin.com
-powerappsportals.com prezi.com publuu.com quip.com rentry.co scribd.com script.google.com
-sharepoint.com sites.google.com slideshare.net smore.com spark.adobe.com sway.cloud.microsoft
-sway.com sway.office.com telegra.ph teletype.in translate.goog view.genially.com
+acrobat.adobe.com anyflip.com atlassian.net bitbucket.org blog.naver.com calameo.com canva.com
+canva.link cdn.ampproject.org coda.io codepen.io datastudio.google.com doc.clickup.com docdroid.net
+docs.google.com docs.qq.com docsend.com documentcloud.adobe.com evernote.com express.adobe.com
+figma.com fliphtml5.com flipsnack.com freshdesk.com gamma.app github.com gitlab.com
+googleusercontent.com graph.org groups.google.com hackmd.io heyzine.com homepage.t-online.de
+indd.adobe.com issuu.com jsbin.com jsfiddle.net justpaste.it livejournal.com lookerstudio.google.com
+medium.com miro.com my.salesforce-sites.com my.site.com my.visme.co myshopify.com naver.me notion.so
+padlet.com pastebin.com powerappsportals.com prezi.com publuu.com quip.com rentry.co scribd.com
+script.google.com sharepoint.com sites.google.com sites.uol.com.br slideshare.net smore.com
+spark.adobe.com squarespace.com substack.com sway.cloud.microsoft sway.com sway.office.com
+telegra.ph teletype.in translate.goog trello.com tumblr.com view.genially.com zendesk.com
 `;
 
 const FILE_SHARES = `
@@ -113,9 +116,14 @@ const PROFILES_AND_CHAT_INVITES = `
 about.me allmylinks.com api.whatsapp.com beacons.ai bento.me bio.link bio.site campsite.bio
 chat.whatsapp.com direct.me discord.gg flow.page flowcode.com heylink.me hoo.be hopp.bio ig.me
 invite.viber.com lin.ee linkbio.co linkfly.to linkin.bio linko.page linkpop.com linkr.bio linktr.ee
-lit.link lnk.bio m.me many.link monzo.me msha.ke mssg.me open.kakao.com paypal.me revolut.me
-signal.group signal.me solo.to stan.store t.me taplink.cc taplink.ws telegram.me tr.ee wa.me
-znap.link
+lit.link lnk.bio m.me many.link msha.ke mssg.me open.kakao.com signal.group signal.me solo.to
+stan.store t.me taplink.cc taplink.ws telegram.me tr.ee wa.me znap.link
+`;
+
+const PAYMENT_AND_CAMPAIGN_PAGES = `
+buy.stripe.com buymeacoffee.com change.org chng.it donate.stripe.com donorbox.org givebutter.com
+gofund.me gofundme.com gumroad.com justgiving.com ko-fi.com monzo.me patreon.com paypal.me
+revolut.me square.link tikkie.me
 `;
 
 const STORAGE_BUCKETS = `
@@ -134,8 +142,16 @@ export const FREE_HOSTING_DOMAINS = new Set(
 
 /**
  * Hosts on which anyone can publish a form, document, file or page, so the owner's name says
- * nothing about the content. An entry also covers its subdomains.
+ * nothing about the content. An entry also covers its subdomains. Social networks and marketplaces
+ * are left out: their posts and listings share a host with the real sign-in page.
  */
 export const USER_CONTENT_HOSTS = new Set(
-  [FORMS, DOCUMENTS, FILE_SHARES, PROFILES_AND_CHAT_INVITES, STORAGE_BUCKETS].flatMap(parseWords),
+  [
+    FORMS,
+    DOCUMENTS,
+    FILE_SHARES,
+    PROFILES_AND_CHAT_INVITES,
+    PAYMENT_AND_CAMPAIGN_PAGES,
+    STORAGE_BUCKETS,
+  ].flatMap(parseWords),
 );

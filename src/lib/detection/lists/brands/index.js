@@ -1,4 +1,5 @@
 import { AMERICAS_BANK_BRANDS } from './americasBank.js';
+import { ASIA_AFRICA_BANK_BRANDS } from './asiaAfricaBank.js';
 import { CARRIER_BRANDS } from './carrier.js';
 import { CRYPTO_BRANDS } from './crypto.js';
 import { DELIVERY_BRANDS } from './delivery.js';
@@ -16,6 +17,7 @@ import { TOLL_BRANDS } from './toll.js';
 export const BRAND_TABLES = [
   { category: 'bank', table: AMERICAS_BANK_BRANDS },
   { category: 'bank', table: EUROPE_BANK_BRANDS },
+  { category: 'bank', table: ASIA_AFRICA_BANK_BRANDS },
   { category: 'payment', table: PAYMENT_BRANDS },
   { category: 'delivery', table: DELIVERY_BRANDS },
   { category: 'toll', table: TOLL_BRANDS },
