@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './useContainer';
+
+/** Returns 'active', 'inactive' or 'background'. */
+export function useAppState() {
+  const { appState } = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.getState);
+}

@@ -1,0 +1,31 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId, useState } from 'react';
+
+import { useServices } from './useContainer';
+
+/**
+ * Blocks screenshots and the app-switcher preview while the calling screen is focused.
+ * Returns true once the request has settled; render a secret only then.
+ */
+export function useScreenProtection() {
+  const { screenCapture } = useServices();
+  const key = useId();
+  const [isReady, setIsReady] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      let isFocused = true;
+      // A device that rejects the request must not lock users out of their own passwords.
+      Promise.allSettled([screenCapture.block(key)]).then(() => {
+        if (isFocused) setIsReady(true);
+      });
+      return () => {
+        isFocused = false;
+        setIsReady(false);
+        Promise.allSettled([screenCapture.unblock(key)]);
+      };
+    }, [key, screenCapture]),
+  );
+
+  return isReady;
+}

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+import { ROUTES } from '@/constants/routes';
+
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace(ROUTES.home);
+}
