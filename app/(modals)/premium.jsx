@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { BenefitList } from '@/components/premium/BenefitList';
+import { PurchasePanel } from '@/components/premium/PurchasePanel';
+import { usePremium } from '@/features/plan/hooks/usePremium';
+
+export default function PremiumRoute() {
+  const { t } = useTranslation('premium');
+  const premium = usePremium();
+
+  return (
+    <Screen title={t('common:tiers.premium')}>
+      <AppText role="heading" variant="heading">
+        {t('headline')}
+      </AppText>
+      <BenefitList dailyLimits={premium.dailyLimits} />
+      <Notice icon="upload-cloud" message={t('disclosure.message')} title={t('disclosure.title')} />
+      <PurchasePanel premium={premium} />
+      <AppText color="textTertiary" variant="caption">
+        {t('accuracyNotice')}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import appJson from '../app.json' with { type: 'json' };
+
+const { name, slug, description, version, scheme, userInterfaceStyle } = appJson.expo;
+
+export default {
+  name,
+  slug,
+  description,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ['web', 'ios', 'android'],
+  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  plugins: [['expo-router', { sitemap: false }]],
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Meter } from '@/components/common/Meter';
+import { useTheme } from '@/hooks/useTheme';
+import { formatTime } from '@/utils/dates';
+
+export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted } }) {
+  const { t } = useTranslation('home');
+  const { colors } = useTheme();
+
+  return (
+    <Card style={styles.card}>
+      <View style={[styles.strip, { backgroundColor: colors.brandFill }]} />
+      <AppText color="textTertiary" variant="overline">
+        {t('allowance.title')}
+      </AppText>
+      <AppText variant="display">
+        {count}{' '}
+        <AppText color="textSecondary" style={styles.limit}>
+          {t('allowance.used', { limit })}
+        </AppText>
+      </AppText>
+      <Meter max={limit} value={count} />
+      <AppText color="textSecondary" variant="small">
+        {t(isExhausted ? 'allowance.exhausted' : 'allowance.remaining', {
+          remaining: limit - count,
+          time: formatTime(resetAt),
+        })}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingTop: 18 },
+  strip: { height: 3, left: 0, position: 'absolute', right: 0, top: 0 },
+  limit: { letterSpacing: 0, lineHeight: 42 },
+});

@@ -1,0 +1,20 @@
+import { useFonts } from 'expo-font';
+import { I18nextProvider } from 'react-i18next';
+
+import { i18n } from '@/i18n';
+import { FONT_ASSETS } from '@/theme/fonts';
+
+import { ContainerProvider } from './ContainerProvider';
+import { ThemeProvider } from './ThemeProvider';
+
+export function AppProviders({ services, children }) {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ContainerProvider services={services}>
+        <ThemeProvider>{areFontsLoaded || fontError ? children : null}</ThemeProvider>
+      </ContainerProvider>
+    </I18nextProvider>
+  );
+}
