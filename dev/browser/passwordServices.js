@@ -1,3 +1,5 @@
+import { cipher } from './cipher';
+
 const keystore = {
   getItem: async (key) => localStorage.getItem(`keystore:${key}`),
   setItem: async (key, value) => localStorage.setItem(`keystore:${key}`, value),
@@ -26,4 +28,19 @@ const screenCapture = {
   },
 };
 
-export const passwordServices = { files, keystore, screenCapture };
+const backgroundTimer = {
+  schedule(callback, delayMs) {
+    const timerId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timerId);
+  },
+};
+
+export const passwordServices = {
+  backgroundTimer,
+  // A browser sets its own User-Agent, and the service's CORS policy rejects Cache-Control.
+  breachClientHeaders: {},
+  cipher,
+  files,
+  keystore,
+  screenCapture,
+};
