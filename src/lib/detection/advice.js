@@ -11,6 +11,7 @@ const ADVICE_BY_REASON = [
   ['job_lure', 'never_pay_to_work'],
   ['investment_lure', 'check_regulator'],
   ['loan_lure', 'check_regulator'],
+  ['lottery_lure', 'never_pay_for_prize'],
   ['prize_lure', 'never_pay_for_prize'],
   ['refund_lure', 'check_refund_yourself'],
   ['device_threat', 'install_nothing'],

@@ -1,4 +1,4 @@
-import { findCodes } from './message/findCodes.js';
+import { findCodes, hasCodeContext } from './message/findCodes.js';
 import { findLinks, repairLinks, replaceSpans } from './message/findLinks.js';
 import { cleanText } from './message/normalizeText.js';
 
@@ -8,7 +8,12 @@ const MASK = '••••••';
 const WIFI_PASSWORD = /((?:WIFI:|;)\s*P:)((?:\\[^]|(?!;\s*(?:[TSHEAIRK]|PH2):|;{1,2}\s*$)[^])+)/gi;
 const AUTHENTICATOR_SECRET = /([?&;](?:secret|data)=)([^&\n]+)/gi;
 const LINK_SECRET = /([?&](?:code|otp|passcode|password|pin|pwd|secret|token)=)([^&]+)/gi;
+const PATH_OR_QUERY_VALUE = /(?<=[/=])[a-z\d-]+/gi;
+const NUMERIC_CODE = /^\d{4,8}$/;
 const USERINFO = /^[^/?#\\]*@/;
+// In a contact or bookmark payload, the next field follows a link without a space.
+const FRAGMENT = /#.*?(?=;(?:ADR|BODY|EMAIL|N|NOTE|ORG|SUB|TEL|TITLE|TO):|$)/i;
+const ENCODED_ADDRESS = /(?<=%3A%2F%2F)(?:(?!%20|%0A)[^\s&])+/gi;
 // Userinfo that findLinks does not cover: after a scheme such as ftp, or before a bare host.
 const OTHER_USERINFO = /(?<=:\/\/)[^\s/?#]*@|(?<!\S)[\w.-]+:[^\s/@]+@(?=[\w.-]+\/)/g;
 
@@ -26,12 +31,18 @@ function maskPayloadSecrets(text) {
   return /otpauth/i.test(text) ? maskLabeledValues(maskedText, AUTHENTICATOR_SECRET) : maskedText;
 }
 
-/** `codes` holds the text's one-time codes, which a sign-in link often repeats in its path. */
-function maskAddress(address, codes) {
-  const publicAddress = address.replace(USERINFO, '').split('#')[0];
-  return maskLabeledValues(publicAddress, LINK_SECRET).replace(/(?<=[/=])[a-z\d-]+/gi, (value) =>
-    codes.has(value.replace(/-/g, '')) ? createMask(value) : value,
+function maskAddress(address, isCode) {
+  const publicAddress = address.replace(USERINFO, '').replace(FRAGMENT, '');
+  return maskLabeledValues(publicAddress, LINK_SECRET).replace(PATH_OR_QUERY_VALUE, (value) =>
+    isCode(value) ? createMask(value) : value,
   );
+}
+
+/** Covers a percent-encoded link, as in a redirect's query or the body of a mailto: payload. */
+function removeEmbeddedPrivateParts(text) {
+  return text
+    .replace(OTHER_USERINFO, '')
+    .replace(ENCODED_ADDRESS, (address) => address.replace(/^(?:(?!%2F).)*%40|%23.*/gi, ''));
 }
 
 function maskCodesAndLinks(text) {
@@ -40,13 +51,14 @@ function maskCodesAndLinks(text) {
     MASK[0].repeat(end - start),
   );
   const codeSpans = findCodes(textWithoutLinks);
-  const codes = new Set(
-    codeSpans.map(({ start, end }) => text.slice(start, end).replace(/[ -]/g, '')),
-  );
+  const codes = new Set(codeSpans.map(({ start, end }) => text.slice(start, end)));
+  const isAboutCode = hasCodeContext(textWithoutLinks);
+  // A sign-in link often carries the code in its path.
+  const isCode = (value) => isAboutCode && (codes.has(value) || NUMERIC_CODE.test(value));
   const spans = [...links, ...codeSpans].sort((first, second) => first.start - second.start);
   return replaceSpans(text, spans, ({ start, end, address }) =>
     address
-      ? text.slice(start, end - address.length) + maskAddress(address, codes)
+      ? text.slice(start, end - address.length) + maskAddress(address, isCode)
       : createMask(text.slice(start, end)),
   );
 }
@@ -59,6 +71,6 @@ function maskCodesAndLinks(text) {
 export function maskSecrets(kind, input) {
   // Invisible characters inside a code or a link would otherwise hide it.
   const text = repairLinks(cleanText(input));
-  const maskedText = maskCodesAndLinks(maskPayloadSecrets(text).replace(OTHER_USERINFO, ''));
+  const maskedText = maskCodesAndLinks(removeEmbeddedPrivateParts(maskPayloadSecrets(text)));
   return maskedText === text ? input : maskedText;
 }

@@ -5,9 +5,12 @@ import { MESSAGE_RULES } from './rules.js';
 /** Returns the findings of `rules` for `message`, without those of its links. */
 export function applyMessageRules(rules, message) {
   const findings = [];
+  let hasPretext = false;
   for (const rule of rules) {
+    if (rule.isPretext && hasPretext) continue;
     const evidence = rule.match(message, findings);
     if (!evidence) continue;
+    if (rule.isPretext) hasPretext = true;
     const { params, variant, weight = rule.weight } = evidence;
     const messageKey = `messageReasons:${rule.code}${variant ? `_${variant}` : ''}`;
     findings.push({ code: rule.code, weight, messageKey, params });

@@ -13,7 +13,7 @@ immediate (action|attention|payment|response|verification)
 (action|attention|verification|validation) (is )?(required|needed)
 (final|last) (notice|notification|warning|reminder|attempt|demand)
 (within|in the next|in) NUMBER (hours?|hrs?) (or|otherwise|to avoid)
-(verify|confirm|update|pay|respond|reply|claim|act|action|settle|call) ... within NUMBER( hours?| hrs?)?
+(verify|confirm|update|pay|respond|reply|claim|act|action|settle|call) ... within NUMBER(?! (days?|business|working|weeks?|months?) )( hours?| hrs?)?
 (is|are|was|been|being) (currently |temporarily )?(held(?! for NUMBER| on )|(put |placed )?on hold)
 (will|may|could) be (permanently |temporarily )?(${LOCKED}|deleted|disconnected|arrested|prosecuted|forfeited)
 account will be closed

@@ -20,7 +20,7 @@ function isOwnedBy(link, brand) {
 function isOwnLink({ link, relation }, { mentions, sender }) {
   if (relation === 'named') return true;
   if (relation !== 'known') return false;
-  return sender === null || mentions.some(({ brand }) => isOwnedBy(link, brand));
+  return sender?.role !== 'sender' || mentions.some(({ brand }) => isOwnedBy(link, brand));
 }
 
 function findRequest(message) {

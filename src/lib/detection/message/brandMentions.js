@@ -13,6 +13,7 @@ const SENDER_PREFIX =
   /(?:^| )(?:(?:message|notice|alert|reward|this is \S+) from|this is|(?:hi|hello) its|regards|sincerely|team|sender|dear)(?: \.)?(?: the)? $/;
 const SENDER_SUFFIX =
   /^(?:bank )?(?:alerts?|fraud|security|support|team|notice|notification|customer|services?|billing|msg|inc|ltd) /;
+const END_OF_TEXT = /^(?:bank )?(?:\. )?$/;
 const HOLDING =
   /^(?:[^ .]+ ){0,2}(?:accounts?|card|id|profile|wallet|membership|subscription|package|parcel|shipment|delivery|bill|payment|password|points|refund|kyc|toll|tag|banking) /;
 
@@ -55,41 +56,35 @@ function findLongestName(keys, start) {
   return longestName;
 }
 
-/** Tells whether the text speaks as the name in `tokens[start..end)`, rather than about it. */
-function isSenderClaim(tokens, { start, end }) {
+/**
+ * Returns how the text uses the name in `tokens[start..end)`: 'sender' when it speaks as the
+ * brand, 'provider' when it is about the reader's account or parcel there, and otherwise 'topic'.
+ */
+function getRole(tokens, { start, end }) {
   const wordsBefore = joinWords(tokens.slice(Math.max(0, start - CONTEXT_TOKEN_COUNT), start));
   const wordsAfter = joinWords(tokens.slice(end, end + CONTEXT_TOKEN_COUNT));
+  if (wordsBefore.endsWith('your ')) return HOLDING.test(wordsAfter) ? 'provider' : 'topic';
+
   const isHeader =
     start <= CONTEXT_TOKEN_COUNT &&
     HEADER_PREFIX.test(wordsBefore) &&
     (HEADER_SEPARATOR.test(tokens[end - 1].separator) || HEADER_SUFFIX.test(wordsAfter));
   const isSignature =
     start > 0 &&
-    /^(?:bank )?(?:\. )?$/.test(wordsAfter) &&
+    END_OF_TEXT.test(wordsAfter) &&
     (/[-–—]/.test(tokens[start - 1].separator) || /(?:\.|LINK) $/.test(wordsBefore));
-  const isAboutHolding = wordsBefore.endsWith('your ') && HOLDING.test(wordsAfter);
-  return (
-    isHeader ||
-    isSignature ||
-    isAboutHolding ||
-    SENDER_PREFIX.test(wordsBefore) ||
-    SENDER_SUFFIX.test(wordsAfter)
-  );
+  const isIntroduced = SENDER_PREFIX.test(wordsBefore) || SENDER_SUFFIX.test(wordsAfter);
+  return isHeader || isSignature || isIntroduced ? 'sender' : 'topic';
 }
 
-/** An everyday word, or words that merely join up into a name, need a capital and a claim. */
-function isGenuineMention(tokens, { name, isAmbiguous, start, end }, isClaim) {
+/** An everyday word, or words that merely join up into a name, need a role and a capital. */
+function isGenuineMention(tokens, { name, isAmbiguous, start, end }, role) {
   const isSplitDifferently = end - start > name.split(/[^a-z\d]+/i).length;
-  if (!isAmbiguous && !isSplitDifferently) return true;
-  return (
-    isClaim &&
-    (/^[A-Z]/.test(tokens[start].text) ||
-      tokens[start].text === name ||
-      tokens[start - 1]?.word === 'your')
-  );
+  if (role === 'provider' || (!isAmbiguous && !isSplitDifferently)) return true;
+  return role === 'sender' && (/^[A-Z]/.test(tokens[start].text) || tokens[start].text === name);
 }
 
-/** Returns `{ brand, name, isClaim, start, end }` for each brand that `tokens` name, in order. */
+/** Returns `{ brand, name, role, start, end }` for each brand that `tokens` name, in order. */
 export function findBrandMentions(tokens) {
   namesByKey ??= buildNameIndex();
   const keys = tokens.map(getTokenKey);
@@ -97,9 +92,9 @@ export function findBrandMentions(tokens) {
   for (let start = 0; start < tokens.length; start += 1) {
     const match = keys[start] === '' ? null : findLongestName(keys, start);
     if (!match) continue;
-    const isClaim = isSenderClaim(tokens, match);
-    if (!isGenuineMention(tokens, match, isClaim)) continue;
-    mentions.push({ brand: match.brand, name: match.name, isClaim, start, end: match.end });
+    const role = getRole(tokens, match);
+    if (!isGenuineMention(tokens, match, role)) continue;
+    mentions.push({ brand: match.brand, name: match.name, role, start, end: match.end });
     start = match.end - 1;
   }
   return mentions;

@@ -8,9 +8,12 @@ const SECRET_NOUN = `(?:(?<!${PUBLIC_CODE_TYPE} ?)code|otp|pin|password|passwd|p
 const CODE_CONTEXT = new RegExp(
   [
     `(?<!${PUBLIC_CODE_TYPE} ?)codes?(?![a-z])`,
-    '(?<![a-z])(?:otp|m?pin|m?tan|tac|2fa|mfa|pwd|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
+    '(?<![a-z])(?:otp|m?pin|m?tan|tac|2fa|mfa|pass|pwd?|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
     'pass(?:w|phrase)|one.?time|verif|authenticat|authori[sz]|activation|security n|(?:log|sign).?(?:in|on)\\b',
     'to (?:confirm|approve|reset|access|complete)\\b',
+    "(?:never|not|n't) (?:share|disclose)|(?:valid for|expires in) \\d+ ?(?:min|sec)",
+    // A text that is nothing but a number, with or without a sender's name.
+    '^(?:[^:\\d]{1,20}:)? ?\\d{3,4}[ -]?\\d{1,4}\\.?\\s*$',
     'c[oó]digo|codice|kennwort|contraseña|mot de passe|şifre|mã |код|пароль|κωδικ|קוד|رمز|كود|کد',
     'कोड|ओटीपी|รหัส|[证證密态態認认][码碼]|コード|認証|パスワード|인증',
   ].join('|'),
@@ -38,7 +41,9 @@ const CODE = [
   '(?=[a-z]{0,9}\\d)(?=\\d{0,9}[a-z])[a-z\\d]{4,10}',
 ].join('|');
 
-const NUMBER_OR_CODE = new RegExp(`(?<![a-z\\d])(?:${PUBLIC_NUMBER}|(${CODE})(?![a-z\\d]))`, 'gi');
+// In a QR payload, a word can follow a percent escape.
+const WORD_START = '(?:(?<![a-z\\d%])|(?<=%[023][\\da-f]))';
+const NUMBER_OR_CODE = new RegExp(`${WORD_START}(?:${PUBLIC_NUMBER}|(${CODE})(?![a-z\\d]))`, 'gi');
 
 // In "your code is valid" and the like, the word after "is" is not the secret.
 const ORDINARY_WORD =
@@ -46,8 +51,9 @@ const ORDINARY_WORD =
 
 // Each pattern ends with its one capture group, the secret.
 const LABELED_SECRETS = [
+  /^(?:wi-?fi |network )?(?:pass(?:word|phrase)?|pwd?|key) ?[:=] ?([^\n•]+)$/gim,
   new RegExp(
-    `(?:password|passwd|pwd|passphrase|passcode)(?: is)?(?: ?[:=]\\s{0,3}|(?<=is) (?!${ORDINARY_WORD}))([^\\s•]*[^\\s•.,])`,
+    `(?:password|passwd|\\bpwd?|passphrase|passcode)(?: is)?(?: ?[:=]\\s{0,3}|(?<=is) (?!${ORDINARY_WORD}))([^\\s•]*[^\\s•.,])`,
     'gi',
   ),
   new RegExp(
@@ -83,13 +89,17 @@ function mergeOverlappingSpans(spans) {
   return mergedSpans;
 }
 
+export function hasCodeContext(text) {
+  return CODE_CONTEXT.test(text);
+}
+
 /**
  * Returns the `{ start, end }` spans of the one-time codes and passwords in `text`, in order.
  * Once a text mentions a code, anything shaped like one counts wherever it stands, because
  * masking an order number by mistake costs less than missing a code.
  */
 export function findCodes(text) {
-  if (!CODE_CONTEXT.test(text)) return [];
+  if (!hasCodeContext(text)) return [];
   const patterns = [NUMBER_OR_CODE, ...LABELED_SECRETS];
   return mergeOverlappingSpans(patterns.flatMap((pattern) => findCapturedSpans(text, pattern)));
 }

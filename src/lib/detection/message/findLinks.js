@@ -4,7 +4,7 @@ import { isMeantAsLink } from './bareHosts.js';
 
 // A run of characters that a link can contain: no spaces, quotes, dashes, symbols or emoji.
 const CHUNK = /[^\s"<>\u2012-\u2bff\u3000-\u303f\ud800-\udfff]+/g;
-const SCHEME = /h(?:tt|xx)p(s?)(?::[/\\]*|;?\/\/)/gi;
+const SCHEME = /h(?:tt|xx)p(s?)(?::[/\\]*|;?\/\/:?)/gi;
 const LEADING_SCHEME = new RegExp(`^${SCHEME.source}`, 'i');
 const HAS_PATH = /\.[^./?#]+[/?#]/;
 const LINK_SEPARATOR = /[,;|([]$/;

@@ -1,17 +1,22 @@
+import { parseWords } from '../lists/table.js';
 import { SUSPICIOUS_MIN_SCORE, sumWeights } from '../verdict.js';
 
 // Scam sites are named after their lure, so sharing one of these with the text proves nothing.
 const GENERIC_WORDS = new Set(
-  `account action address alert alerts and apply auth bank banking benefit benefits bill billing
+  parseWords(`
+  account action address alert alerts and apply auth bank banking benefit benefits bill billing
   bonus card cards cash center charge check claim click code confirm contact courier covid credit
-  customer customs dear debit deliver delivery department deposit details dmv express fee final fine
-  for fraud free from fund get gift gov government help here identity info item job jobs link login
-  mail member membership mobile money motor net new notice now offer office online order our package parcel
-  parking pay payment penalty please points portal post postal prepaid prize rebate redelivery refund
-  renew reply reschedule review reward rewards secure security service services shipment shipping
-  state status subscription support tax team text the this ticket toll tolls track tracking traffic unpaid
-  update urgent usa user vehicle verify visit wallet web win winner you your`.split(/\s+/),
+  customer customs dear debit deliver delivery department deposit details dmv express fee final
+  fine for fraud free from fund get gift gov government help here identity info item job jobs link
+  login mail member membership mobile money motor net new notice now offer office online order our
+  package parcel parking pay payment penalty please points portal post postal prepaid prize rebate
+  redelivery refund renew reply reschedule review reward rewards secure security service services
+  shipment shipping state status subscription support tax team text the this ticket toll tolls
+  track tracking traffic unpaid update urgent usa user vehicle verify visit wallet web win winner
+  you your`),
 );
+const LURE_IN_SITE_NAME =
+  /alert|auth|claim|confirm|login|protect|refund|restore|secur|signin|unlock|update|verif/;
 const MAX_NAME_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
 const MIN_INNER_NAME_LENGTH = 5;
@@ -66,6 +71,7 @@ export function getLinkRelation({ link, findings, organization }, properNames) {
   if (link.isShortener) return 'hidden';
   if (link.owner || (link.hasRestrictedSuffix && !link.isUserContent)) return 'known';
   if (organization || sumWeights(findings) >= SUSPICIOUS_MIN_SCORE) return 'unrelated';
+  if (LURE_IN_SITE_NAME.test(link.siteLabel)) return 'unrelated';
   const labels = link.siteName.replace(/[-\d]/g, '').split('.').slice(-2);
   const isNamed = labels.some((label) =>
     properNames.some((nameWords) => isLabelNamed(label, nameWords)),

@@ -14,13 +14,16 @@ function removeBrandTokens(tokens, mentions) {
  * Builds the record that all message rules share:
  * - `words`: the tokens' words, each with a space on both sides, for findPhrase
  * - `links`: the analyzeLink result of each link, with its `relation` (see getLinkRelation)
- * - `mentions`: the brands that the text names; `sender` is the one it speaks as, or null
+ * - `mentions`: the brands that the text names; `sender` is the one it speaks as or for, or null
  */
 export function parseMessage(text) {
   const { links, prose } = extractLinks(text);
   const tokens = tokenize(prose);
   const mentions = findBrandMentions(tokens);
-  const properNames = links.length > 0 ? findProperNames(removeBrandTokens(tokens, mentions)) : [];
+  const sender = mentions.find(({ role }) => role === 'sender');
+  // Once a text speaks as a listed brand, no other name in it accounts for a link.
+  const properNames =
+    links.length === 0 || sender ? [] : findProperNames(removeBrandTokens(tokens, mentions));
   return {
     text,
     prose,
@@ -31,7 +34,7 @@ export function parseMessage(text) {
       relation: getLinkRelation(analysis, properNames),
     })),
     mentions,
-    sender: mentions.find(({ isClaim }) => isClaim) ?? null,
+    sender: sender ?? mentions.find(({ role }) => role === 'provider') ?? null,
   };
 }
 
