@@ -77,7 +77,7 @@ export const LIGHT_THEME = createTheme({
     textSecondary: applyOpacity(INK, 0.72),
     textTertiary: applyOpacity(INK, 0.59),
     brandFill: '#EA6C0A',
-    brand: '#AE4D00',
+    brand: '#AA4B00',
     blue: '#1D61D0',
     purple: '#7C3AED',
     red: '#CB1119',
