@@ -78,7 +78,7 @@ export async function startBackendStub({ port, host } = {}) {
   }
 
   const app = express();
-  app.use(cors(), express.json());
+  app.use(cors({ origin: true }), express.json());
   app.get('/health', (request, response) => response.json({ status: 'ok' }));
   app.put('/switches/:installId', (request, response) => {
     switchesByInstallId.set(request.params.installId, request.body);

@@ -9,6 +9,9 @@ import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database.js';
 import { LOOPBACK_HOST } from './startHttpServer.js';
 import { startWebRiskStub } from './webRiskStub.js';
 
+// The test key is public, so any other website could spend a developer's real provider quota.
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
 const PROVIDERS = [
   {
     name: 'webRisk',
@@ -64,7 +67,7 @@ export async function startDevServer({
       config: loadConfig(settings),
       logger: createLogger({ level: logLevel }),
       host,
-      middleware: [cors()],
+      middleware: [cors({ origin: LOOPBACK_ORIGIN })],
     });
     services.push(server);
     return { url: `http://${host}:${server.port}`, close };

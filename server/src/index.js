@@ -1,16 +1,9 @@
 import { loadConfig } from './config.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
+import { waitForShutdownSignal } from './shutdownSignal.js';
 
 const logger = createLogger();
-
-function waitForShutdownSignal() {
-  return new Promise((resolve) => {
-    // The listeners stay registered, because both the terminal and npm deliver Ctrl-C.
-    process.on('SIGINT', resolve);
-    process.on('SIGTERM', resolve);
-  });
-}
 
 // Node's default handler would print the error's message and properties.
 process.on('uncaughtException', (error) => {

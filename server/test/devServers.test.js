@@ -66,8 +66,9 @@ describe.each(['devServer', 'backendStub'])('%s', (serverName) => {
   test("allows the app's headers from a browser", async () => {
     await supertest(servers[serverName].url)
       .options('/threat/url')
+      .set('Origin', 'http://localhost:8081')
       .set('Access-Control-Request-Headers', 'authorization,x-install-id')
-      .expect('Access-Control-Allow-Origin', '*')
+      .expect('Access-Control-Allow-Origin', 'http://localhost:8081')
       .expect('Access-Control-Allow-Headers', 'authorization,x-install-id');
   });
 });
