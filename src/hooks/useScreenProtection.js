@@ -1,14 +1,16 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId, useState } from 'react';
 
+import { useAppState } from './useAppState';
 import { useServices } from './useContainer';
 
 /**
  * Blocks screenshots and the app-switcher preview while the calling screen is focused.
- * Returns true once the request has settled; render a secret only then.
+ * Returns true while the block is in place and the app is in front; render a secret only then.
  */
 export function useScreenProtection() {
   const { screenCapture } = useServices();
+  const appState = useAppState();
   const key = useId();
   const [isReady, setIsReady] = useState(false);
 
@@ -27,5 +29,6 @@ export function useScreenProtection() {
     }, [key, screenCapture]),
   );
 
-  return isReady;
+  // The app-switcher blur on iOS takes 300 ms to fade in, and does not cover a dialog.
+  return isReady && appState !== 'inactive' && appState !== 'background';
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { BreachPanel } from '@/components/breach/BreachPanel';
+import { Button } from '@/components/common/Button';
+import { Columns } from '@/components/common/Columns';
+import { ErrorNotice, Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { GeneratorLinks } from '@/components/generator/GeneratorLinks';
+import { GeneratorOptions } from '@/components/generator/GeneratorOptions';
+import { StrengthMeter } from '@/components/generator/StrengthMeter';
+import { CopyButton } from '@/components/passwords/PasswordButtons';
+import { PasswordCard } from '@/components/passwords/PasswordCard';
+import { LabelDialog } from '@/components/vault/LabelDialog';
+import { NoBackupNotice } from '@/components/vault/SaveNotices';
+import { useGenerator } from '@/features/generator/hooks/useGenerator';
+
+export default function GeneratorRoute() {
+  const { t } = useTranslation('generator');
+  const generator = useGenerator();
+  const { isProtected } = generator;
+
+  return (
+    <Screen
+      footer={<Button icon="lock" label={t('vault:save')} onPress={generator.requestSave} />}
+      title={t('title')}
+    >
+      <GeneratorLinks />
+      <PasswordCard password={isProtected ? generator.password : null}>
+        <StrengthMeter entropyBits={generator.entropyBits} />
+        <Columns minColumnWidth={135}>
+          <Button
+            icon="refresh-cw"
+            isSmall
+            label={t('regenerate')}
+            onPress={generator.regeneratePassword}
+            variant="secondary"
+          />
+          <CopyButton onPress={generator.copyPassword} />
+        </Columns>
+        {generator.needsSaveReminder && <Notice isAlert message={t('saveReminder')} />}
+        <BreachPanel breach={generator.breach} onCheck={generator.checkBreach} />
+      </PasswordCard>
+      {generator.hasRecordingFailed && <ErrorNotice message={t('history.recordFailed')} />}
+      <GeneratorOptions generator={generator} />
+      <LabelDialog
+        dialog={generator.saveDialog}
+        icon="lock"
+        isProtected={isProtected}
+        title={t('vault:saveTitle')}
+      >
+        <NoBackupNotice />
+      </LabelDialog>
+    </Screen>
+  );
+}

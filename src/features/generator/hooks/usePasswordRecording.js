@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { useFeatureStore } from '@/hooks/useContainer';
+
+import { createPasswordHistoryStore } from '../passwordHistory.store';
+
+const SETTLE_DELAY_MS = 2000;
+
+/**
+ * Adds `password` to the history once it has stayed unchanged for SETTLE_DELAY_MS with `isPaused`
+ * false. `recordNow` is for a password that is used sooner.
+ */
+export function usePasswordRecording(password, isPaused) {
+  const recordPassword = useFeatureStore(
+    createPasswordHistoryStore,
+    (state) => state.recordPassword,
+  );
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const recordNow = useCallback(() => {
+    recordPassword(password).then(
+      () => setHasFailed(false),
+      () => setHasFailed(true),
+    );
+  }, [password, recordPassword]);
+
+  useEffect(() => {
+    if (isPaused) return undefined;
+    const timerId = setTimeout(recordNow, SETTLE_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [isPaused, recordNow]);
+
+  return { hasFailed, recordNow };
+}
