@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
 import { getCleanResult, sendCleanResult } from './support/fakeProvider.js';
 import { createPremiumInstall } from './support/install.js';
 import { setUpBackend } from './support/testBackend.js';
@@ -69,6 +72,19 @@ describe.each(['/threat/url', '/ai/sms'])('%s', (path) => {
 
     expect(backend.provider.requests).toHaveLength(1);
   });
+});
+
+test("a stalled TLS handshake results in 502 within the app's timeout", async () => {
+  const silentServer = createServer((socket) => socket.resume()).listen(0, '127.0.0.1');
+  await once(silentServer, 'listening');
+  const settings = { WEB_RISK_BASE_URL: `https://127.0.0.1:${silentServer.address().port}` };
+  const install = await createPremiumInstall(await backend.startInstance(settings));
+
+  try {
+    await install.post('/threat/url').timeout(APP_TIMEOUT_MS).expect(502);
+  } finally {
+    silentServer.close();
+  }
 });
 
 test.each([

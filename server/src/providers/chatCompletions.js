@@ -26,7 +26,10 @@ export function createChatCompletionsClient({ baseUrl, model, apiKey, reasoningE
   const requestJson = createJsonClient({
     providerName: 'AI',
     baseUrl,
-    headers: apiKey ? { authorization: `Bearer ${apiKey}` } : {},
+    headers: {
+      'content-type': 'application/json',
+      ...(apiKey && { authorization: `Bearer ${apiKey}` }),
+    },
     timeoutMs: TIMEOUT_MS,
     parseReply: parseCompletion,
   });
@@ -35,8 +38,8 @@ export function createChatCompletionsClient({ baseUrl, model, apiKey, reasoningE
   function analyzeMessage(text) {
     return requestJson({
       method: 'POST',
-      url: '/chat/completions',
-      data: {
+      path: '/chat/completions',
+      body: JSON.stringify({
         model,
         messages: buildPromptMessages(text),
         response_format: RESPONSE_FORMAT,
@@ -44,7 +47,7 @@ export function createChatCompletionsClient({ baseUrl, model, apiKey, reasoningE
         reasoning_effort: reasoningEffort,
         temperature: 0,
         stream: false,
-      },
+      }),
     });
   }
 

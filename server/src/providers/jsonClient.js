@@ -1,31 +1,33 @@
-import { create as createAxios } from 'axios';
+import { Pool } from 'undici';
 
 import { ProviderError } from '../errors.js';
 
+// An abort signal does not interrupt a TCP or TLS handshake, so that phase has its own timeout.
+const CONNECT_TIMEOUT_MS = 3_000;
 const MAX_RESPONSE_BYTES = 256 * 1024;
 
 /**
  * Creates a function that sends one request and returns `parseReply` of the JSON reply. Any
- * failure becomes a ProviderError with no cause, as the original error holds the key and the input.
+ * failure becomes a ProviderError with no cause, because the original error can quote the input.
  */
 export function createJsonClient({ providerName, baseUrl, headers, timeoutMs, parseReply }) {
-  const httpClient = createAxios({
-    baseURL: baseUrl,
-    headers,
-    maxRedirects: 0,
-    maxContentLength: MAX_RESPONSE_BYTES,
-    responseType: 'text',
-    validateStatus: null,
+  const { origin, pathname } = new URL(baseUrl);
+  const basePath = pathname.replace(/\/$/, '');
+  const pool = new Pool(origin, {
+    connect: { timeout: CONNECT_TIMEOUT_MS },
+    maxResponseSize: MAX_RESPONSE_BYTES,
   });
 
-  async function sendRequest(options) {
-    // A socket timeout would not end a response that arrives slowly.
+  async function sendRequest({ method, path, body }) {
+    // An idle timeout would not end a response that arrives slowly.
     const controller = new AbortController();
+    const { signal } = controller;
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      return await httpClient.request({ ...options, signal: controller.signal });
+      const response = await pool.request({ method, path: basePath + path, headers, body, signal });
+      return { status: response.statusCode, text: await response.body.text() };
     } catch (error) {
-      const reason = controller.signal.aborted ? `timeout after ${timeoutMs} ms` : error.code;
+      const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : (error.code ?? error.name);
       throw new ProviderError(providerName, reason);
     } finally {
       clearTimeout(timer);
@@ -33,10 +35,10 @@ export function createJsonClient({ providerName, baseUrl, headers, timeoutMs, pa
   }
 
   return async function requestJson(options) {
-    const { status, data } = await sendRequest(options);
+    const { status, text } = await sendRequest(options);
     if (status !== 200) throw new ProviderError(providerName, `status ${status}`);
     try {
-      return parseReply(JSON.parse(data));
+      return parseReply(JSON.parse(text));
     } catch {
       throw new ProviderError(providerName, 'malformed response');
     }

@@ -52,7 +52,7 @@ export function createWebRiskClient({ baseUrl, apiKey }) {
     const cachedThreatTypes = threatTypesByUriHash.get(uriHash);
     if (cachedThreatTypes) return cachedThreatTypes;
 
-    const { threat } = await requestJson({ method: 'GET', url: buildSearchPath(uri) });
+    const { threat } = await requestJson({ method: 'GET', path: buildSearchPath(uri) });
     if (!threat) return [];
     const ttl = Date.parse(threat.expireTime) - Date.now();
     if (ttl > 0) threatTypesByUriHash.set(uriHash, threat.threatTypes, { ttl });
