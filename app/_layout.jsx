@@ -1,20 +1,12 @@
 import { Stack } from 'expo-router';
-import { hideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastHost } from '@/components/common/ToastHost';
 import { useTheme } from '@/hooks/useTheme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/common/CrashScreen';
-
 export default function RootLayout() {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-
-  useEffect(() => {
-    hideAsync();
-  }, []);
 
   function getScreenOptions({ route }) {
     const animation = route.name.startsWith('(modals)') ? 'slide_from_bottom' : 'default';

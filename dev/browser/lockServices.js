@@ -1,1 +1,4 @@
-export const lockServices = {};
+import { BiometricControls } from './BiometricControls';
+import { biometrics } from './biometrics';
+
+export const lockServices = { biometrics, extraSettingsSections: [BiometricControls] };

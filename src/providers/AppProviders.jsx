@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
 import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '@/i18n';
 import { FONT_ASSETS } from '@/theme/fonts';
@@ -13,7 +14,11 @@ export function AppProviders({ services, children }) {
   return (
     <I18nextProvider i18n={i18n}>
       <ContainerProvider services={services}>
-        <ThemeProvider>{areFontsLoaded || fontError ? children : null}</ThemeProvider>
+        <ThemeProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            {areFontsLoaded || fontError ? children : null}
+          </SafeAreaProvider>
+        </ThemeProvider>
       </ContainerProvider>
     </I18nextProvider>
   );

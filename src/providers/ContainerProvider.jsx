@@ -1,28 +1,24 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
-import { createPlanStore } from '@/features/plan/plan.store';
-import { createAppearanceStore } from '@/features/settings/appearance.store';
-import { createUsageStore } from '@/features/usage/usage.store';
+import { LifecycleContext } from '@/features/startup/hooks/useLifecycle';
+import { createLifecycleStore } from '@/features/startup/lifecycle.store';
 import { ContainerContext } from '@/hooks/useContainer';
-import { createContainer } from '@/lib/container';
-
-const STARTUP_STORES = [createAppearanceStore, createPlanStore, createUsageStore];
-
-async function startContainer(services) {
-  const container = createContainer(services);
-  // An unreadable value leaves its store at the default, so the tools still open.
-  await Promise.allSettled(
-    STARTUP_STORES.map((factory) => container.resolve(factory).getState().load()),
-  );
-  return container;
-}
 
 export function ContainerProvider({ services, children }) {
-  const [container, setContainer] = useState(null);
+  const [lifecycleStore] = useState(() => createLifecycleStore(services));
+  const { container, start, stop } = useStore(lifecycleStore);
 
   useEffect(() => {
-    startContainer(services).then(setContainer);
-  }, [services]);
+    start();
+    return () => {
+      stop();
+    };
+  }, [start, stop]);
 
-  return container && <ContainerContext value={container}>{children}</ContainerContext>;
+  return (
+    <LifecycleContext value={lifecycleStore}>
+      <ContainerContext value={container}>{children}</ContainerContext>
+    </LifecycleContext>
+  );
 }

@@ -1,8 +1,9 @@
-import { STORAGE_KEYS } from '@/lib/storage/keys';
+import { KEYSTORE_KEYS, STORAGE_KEYS } from '@/lib/storage/keys';
 import { readRecord, writeRecord } from '@/lib/storage/records';
+import { hasEncryptedFiles, removeKeystoreItems } from '@/lib/storage/secrets';
 import { createTaskQueue } from '@/utils/taskQueue';
 
-export function createInstallService({ services: { crypto, storage } }) {
+export function createInstallService({ services: { crypto, files, keystore, storage } }) {
   const enqueue = createTaskQueue();
 
   async function readOrCreateInstallId() {
@@ -14,6 +15,19 @@ export function createInstallService({ services: { crypto, storage } }) {
     return installId;
   }
 
+  async function initializeInstall() {
+    if ((await storage.getItem(STORAGE_KEYS.installId)) !== null) return;
+    // The iOS keychain outlives an uninstall. An iOS restore also lacks the installId, but it
+    // brings back the encrypted files, which still need their key and their lock.
+    if (!(await hasEncryptedFiles(files))) {
+      await removeKeystoreItems(keystore, Object.values(KEYSTORE_KEYS));
+    }
+    await readOrCreateInstallId();
+  }
+
   // Queued, so that concurrent first calls agree on one id.
-  return { getInstallId: () => enqueue(readOrCreateInstallId) };
+  return {
+    getInstallId: () => enqueue(readOrCreateInstallId),
+    initializeInstall: () => enqueue(initializeInstall),
+  };
 }
