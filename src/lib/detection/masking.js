@@ -69,8 +69,9 @@ function maskCodesAndLinks(text) {
  * is treated alike, because a message can quote a QR payload and a QR code can hold a message.
  */
 export function maskSecrets(kind, input) {
+  const payloadText = maskPayloadSecrets(input);
   // Invisible characters inside a code or a link would otherwise hide it.
-  const text = repairLinks(cleanText(input));
-  const maskedText = maskCodesAndLinks(removeEmbeddedPrivateParts(maskPayloadSecrets(text)));
-  return maskedText === text ? input : maskedText;
+  const cleanedText = repairLinks(cleanText(payloadText));
+  const maskedText = maskCodesAndLinks(removeEmbeddedPrivateParts(cleanedText));
+  return maskedText === cleanedText ? payloadText : maskedText;
 }

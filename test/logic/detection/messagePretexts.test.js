@@ -35,6 +35,7 @@ describeMessageRule('account_threat', {
   matches: [
     `Your account has been locked ${LINK}`,
     `Y0ur acc0unt is l0cked ${LINK}`,
+    'Your card ending 4410 is blocked: http://192.0.2.7/a',
     `We saw unusual activity ${LINK}`,
     `Your KYC has expired ${LINK}`,
   ],
@@ -85,6 +86,7 @@ describeMessageRule('prize_lure', {
   ],
   nonMatches: [
     `Enter for a chance to win a hamper ${LINK}`,
+    'Claim your free gift with any purchase: bit.ly/x1',
     'You won! Rematch on Friday?',
     `You won't believe the view ${LINK}`,
   ],
@@ -162,6 +164,7 @@ describeMessageRule('callback_lure', {
     '$80 spent on card ending 4410. Not you? Call 202-555-0143',
     'If this was not you, call 0800 555 0143',
     'If this was not you, call the number on your card',
+    'Your plan has been renewed. Need help? Call 020 7946 0143',
     'To move your appointment call 202-555-0143',
   ],
 });

@@ -74,6 +74,22 @@ describeMessageRule('unrelated_site', {
   ],
 });
 
+describeMessageRule('sender_lookalike', {
+  weight: 20,
+  matches: ['Chase: see chase-quillbrook.com', 'UPS: see quillbrook7-ups.com'],
+  nonMatches: [
+    'Chase: see chase.com/help',
+    'Our walk: cannock-chase-quillbrook.org',
+    'Chase: see purchase-quillbrook.com',
+  ],
+});
+
+describeMessageRule('throwaway_site', {
+  weight: 15,
+  matches: ['Look: k8zq7.info/Tq81', 'Look: vqljxq.com/a'],
+  nonMatches: ['Look: way2quill.com/a', 'Look: qlbrk.io/a', 'Quillbrook Dental: qllbrk.com/a'],
+});
+
 describe('scam_wording', () => {
   const SCAM_WORDING =
     'Your account has been locked due to unusual activity. Please verify your information';

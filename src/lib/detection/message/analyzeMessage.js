@@ -19,7 +19,7 @@ export function applyMessageRules(rules, message) {
 }
 
 /** Returns the first of `links` with the highest score, or undefined. */
-export function findWorstLink(links) {
+function findWorstLink(links) {
   const scores = links.map(({ findings }) => sumWeights(findings));
   return links[scores.indexOf(Math.max(...scores))];
 }

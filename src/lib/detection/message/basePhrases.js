@@ -11,7 +11,7 @@ export const URGENCY = compilePhrases(`
 immediate (action|attention|payment|response|verification)
 (act|respond|take action) (now|fast|quickly|today)
 (action|attention|verification|validation) (is )?(required|needed)
-(final|last) (notice|notification|warning|reminder|attempt|demand)
+(final|last) (notice|notification|warning|attempt|demand)|final reminder
 (within|in the next|in) NUMBER (hours?|hrs?) (or|otherwise|to avoid)
 (verify|confirm|update|pay|respond|reply|claim|act|action|settle|call) ... within NUMBER(?! (days?|business|working|weeks?|months?) )( hours?| hrs?)?
 (is|are|was|been|being) (currently |temporarily )?(held(?! for NUMBER| on )|(put |placed )?on hold)
@@ -29,7 +29,7 @@ post office|postal service|toll (services?|authority|roads)|department of motor 
 `);
 
 export const SENSITIVE_REQUEST = compilePhrases(`
-(verify|confirm|update|validate|enter|re ?enter|provide|submit|send|share|give|reply with|need|needs)( us| me)? (your|the)( current| correct| full| online| credit| debit| card| account| bank| banking){0,2} ${CREDENTIAL}
+(verify|confirm|update|validate|enter(?! your pin)|re ?enter|provide|submit|send|share|give|reply with|we need|needs)( us| me)? (your|the)( current| correct| full| online| credit| debit| card| account| bank| banking){0,2} ${CREDENTIAL}
 (update|confirm|verify) (payment|billing|card|security|account|bank) (details|info|information|method)
 (verify|confirm|validate|re ?activate|unlock|restore|recover|unblock) your ... (account|identity|wallet)
 (verify|confirm|validate|re ?activate) your (card|login|details|information|info)
@@ -47,11 +47,14 @@ export const ROUTINE_REQUEST = compilePhrases(`
 (log ?in|sign ?in|log ?on|pay|verify)( now| here| online)?( at| via| on| to)? LINK
 (log ?in|sign ?in) (to your|and|to verify|to confirm)
 make (a|the|your) payment|complete (the |your )?payment|pay (the|your) (bill|balance|invoice)|pay AMOUNT
-(update|confirm) your (details|information|info|card)
+(update|confirm) your (details|information|info|card)|enter your pin
 `);
 
-// Sending the reader to the app or a branch gives a scammer nothing.
-export const OFFICIAL_CHANNEL = compilePhrases(`
+// In a text with no link, these leave a scammer nothing to gain: the reader is given a code, or
+// is sent to the app, a branch or the network's own short number.
+export const HARMLESS_CONTEXT = compilePhrases(`
+(code|otp|passcode|pin|password)( is)? NUMBER|NUMBER is (your|the)|(use|enter) NUMBER|(use|enter) this code
 (in|on|via|using|through|open|use|into|from) (the|our|your) ... app
-in app|(at|visit) (a|any|your|the|our) ... branch
+in app|(at|visit) (a|any|your|the|our) ... branch|(dial|dialing|dialling)(?! PHONE| HELPLINE)
+(ignore|disregard) ... if ... paid|if already paid
 `);

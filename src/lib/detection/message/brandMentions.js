@@ -5,8 +5,8 @@ const MAX_NAME_TOKEN_COUNT = 7;
 const CONTEXT_TOKEN_COUNT = 4;
 
 const HEADER_PREFIX =
-  /^(?:(?:\.|NUMBER|of|from|frm|subj|subject|free|msg|freemsg|alert|notice|urgent|important|attention|the) )*$/;
-const HEADER_SEPARATOR = /[:\])>|–—】-]/;
+  /^(?:(?:\.|NUMBER|of|from|frm|subj|subject|free|msg|freemsg|alert|notice|urgent|important|attention|warning|final|security|the) )*$/;
+const HEADER_SEPARATOR = /[:[\])>|–—】-]/;
 const HEADER_SUFFIX =
   /^(?:\.|NUMBER|your?|we|dear|here|needs?|requires?|has (?:detected|locked|issued)) /;
 const SENDER_PREFIX =
@@ -65,16 +65,20 @@ function getRole(tokens, { start, end }) {
   const wordsAfter = joinWords(tokens.slice(end, end + CONTEXT_TOKEN_COUNT));
   if (wordsBefore.endsWith('your ')) return HOLDING.test(wordsAfter) ? 'provider' : 'topic';
 
+  const isAtStart = start <= CONTEXT_TOKEN_COUNT && HEADER_PREFIX.test(wordsBefore);
   const isHeader =
-    start <= CONTEXT_TOKEN_COUNT &&
-    HEADER_PREFIX.test(wordsBefore) &&
+    isAtStart &&
     (HEADER_SEPARATOR.test(tokens[end - 1].separator) || HEADER_SUFFIX.test(wordsAfter));
   const isSignature =
     start > 0 &&
     END_OF_TEXT.test(wordsAfter) &&
     (/[-–—]/.test(tokens[start - 1].separator) || /(?:\.|LINK) $/.test(wordsBefore));
   const isIntroduced = SENDER_PREFIX.test(wordsBefore) || SENDER_SUFFIX.test(wordsAfter);
-  return isHeader || isSignature || isIntroduced ? 'sender' : 'topic';
+  if (isHeader || isSignature || isIntroduced) return 'sender';
+  // A headline leaves out "your", as in "Chase account locked".
+  return isAtStart && /^[A-Z]/.test(tokens[start].text) && HOLDING.test(wordsAfter)
+    ? 'provider'
+    : 'topic';
 }
 
 /** An everyday word, or words that merely join up into a name, need a role and a capital. */

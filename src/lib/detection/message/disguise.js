@@ -3,6 +3,8 @@ const MIXED_SCRIPT_WORD = /[a-z][аеіорсухАЕОРСΑΕΟαο]+[a-z]|(?:
 // Mail and chat apps insert one now and then to wrap a long word or link.
 const INVISIBLE_IN_WORD = /[a-z][\u200b-\u200d\u2060-\u2064\ufeff]+(?=[a-z])/gi;
 const MIN_INVISIBLE_COUNT = 2;
+// One or two can be booking references.
+const MIN_RESPELLED_COUNT = 3;
 const FILTERED_WORD =
   /^(?:account|bank|blocked|card|claim|click|confirm|locked|login|password|payment|prize|refund|suspended|verify|winner)$/;
 
@@ -17,6 +19,7 @@ export function matchDisguisedText({ text, prose, tokens, mentions }) {
     MIXED_SCRIPT_WORD.test(prose) ||
     (text.match(INVISIBLE_IN_WORD) ?? []).length >= MIN_INVISIBLE_COUNT ||
     mentions.some(({ start, end }) => tokens.slice(start, end).some(isRespelled)) ||
+    tokens.filter(isRespelled).length >= MIN_RESPELLED_COUNT ||
     tokens.some((token) => FILTERED_WORD.test(token.word) && isRespelled(token));
   return isDisguised ? { params: {} } : null;
 }

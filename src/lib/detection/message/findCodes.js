@@ -8,9 +8,9 @@ const SECRET_NOUN = `(?:(?<!${PUBLIC_CODE_TYPE} ?)code|otp|pin|password|passwd|p
 const CODE_CONTEXT = new RegExp(
   [
     `(?<!${PUBLIC_CODE_TYPE} ?)codes?(?![a-z])`,
-    '(?<![a-z])(?:otp|m?pin|m?tan|tac|2fa|mfa|pass|pwd?|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
+    '(?<![a-z])(?:otp|m?pin|m?tan|tac|pac|stac|2fa|mfa|pass|pwd?|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
     'pass(?:w|phrase)|one.?time|verif|authenticat|authori[sz]|activation|security n|(?:log|sign).?(?:in|on)\\b',
-    'to (?:confirm|approve|reset|access|complete)\\b',
+    'to (?:confirm|approve|reset|access|complete)\\b|\\buse \\d{4}',
     "(?:never|not|n't) (?:share|disclose)|(?:valid for|expires in) \\d+ ?(?:min|sec)",
     // A text that is nothing but a number, with or without a sender's name.
     '^(?:[^:\\d]{1,20}:)? ?\\d{3,4}[ -]?\\d{1,4}\\.?\\s*$',
@@ -28,12 +28,12 @@ const PUBLIC_NUMBER = [
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6} (?:\\d\\d?,? )?20\\d\\d(?!\\d)',
   '\\+\\d{1,3}(?:[ -]\\(?\\d{1,4}\\)?){1,2}[ -]\\d{3,6}(?!\\d)|(?:1[ .-])?\\(?\\d{3}\\)?[ .-]\\d{3}[ .-]\\d{4}(?!\\d)',
   '(?:0\\d{2,4}|1[38]00)[ -]\\d{3,4}[ -]?\\d{3,4}(?!\\d)',
-  '(?:ending(?: in| with)? ?|[x*]{2,16})\\d{3,4}(?![a-z\\d])|(?:stop|help) to \\d{4,6}',
+  '(?:ending(?: in| with)? ?|[x*]{2,16})\\d{3,4}(?![a-z\\d*])|(?:stop|help) to \\d{4,6}',
   '\\d{1,3}-?(?:st|nd|rd|th|am|pm|sec|second|min|minute|hr|hour|day|digit|step|factor|[gm]b)s?(?![a-z\\d])',
 ].join('|');
 
 const CODE = [
-  `${DIGIT}{3,4}(?:(?: - |[ -])${DIGIT}{3,4}){1,2}`,
+  `${DIGIT}{3,4}(?:(?: - |[ .-])${DIGIT}{3,4}){1,2}`,
   `\\d\\d(?:[ -]\\d\\d){1,3}|\\d(?:[ -]\\d){3,7}`,
   `${DIGIT}{4,9}`,
   // Letters and digits, in one group or several.
@@ -60,7 +60,7 @@ const LABELED_SECRETS = [
     `${SECRET_NOUN}(?:(?: is)? ?[:=]\\s{0,3}| is (?!${ORDINARY_WORD})| ?(?=\\d{4}))["']?([a-z\\d][a-z\\d-]{2,30}[a-z\\d])`,
     'gi',
   ),
-  /(?<![Pp]romo |iscount )(?:[Cc]ode|OTP|PIN) ([A-Z]{5,8}|[A-Z]{3,4}-[A-Z]{3,4})\b/g,
+  /(?<![Pp]romo |iscount )(?:[Cc]ode|OTP|PIN)(?: [^.\n]{1,60} is:?)? ([A-Z]{5,8}|[A-Z]{3,4}-[A-Z]{3,4})\b/g,
   new RegExp(
     `\\b(?!(?:this|that|here|what|below|above|following|which) )([a-z\\d][a-z\\d-]{3,15})(?= is (?:your|the) (?:\\S{1,30} ){0,4}(?:pass)?${SECRET_NOUN})`,
     'gi',

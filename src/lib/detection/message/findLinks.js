@@ -34,6 +34,10 @@ export function repairLinks(text) {
   );
 }
 
+function getTextBefore(text, index) {
+  return text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+}
+
 /** Splits `chunk` before each scheme, except a scheme inside an earlier link's path or query. */
 function splitBeforeSchemes(chunk) {
   const segments = [];
@@ -77,7 +81,7 @@ function findBareHosts(segment, precedingText) {
     const address = hasUserinfo
       ? readAddress(spacedSegment.slice(start))
       : value.replace(SENTENCE_AFTER_HOST, '$1');
-    const context = (precedingText + segment.slice(0, start)).slice(-CONTEXT_LENGTH);
+    const context = (precedingText + getTextBefore(segment, start)).slice(-CONTEXT_LENGTH);
     if (!isMeantAsLink(address, context)) return [];
     return [{ start, end: start + address.length, address, scheme: '' }];
   });
@@ -111,7 +115,7 @@ export function findLinks(text) {
     if (!/[.:]./.test(chunk[0])) continue;
     let offset = chunk.index;
     for (const segment of splitBeforeSchemes(chunk[0])) {
-      const precedingText = text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
+      const precedingText = getTextBefore(text, offset);
       for (const link of findInSegment(segment, precedingText)) {
         links.push({ ...link, start: offset + link.start, end: offset + link.end });
       }

@@ -10,7 +10,7 @@ const ACCOUNT =
   '(accounts?|a c|card|debit|profile|id|wallet|access|banking|sim|membership|subscription|funds|mailbox|icloud|yono)';
 const BILL = '(payment|billing|bill|card|subscription|membership|renewal|direct debit|autopay)';
 const PAYOUT =
-  '(refund|rebate|reimbursement|compensation|settlement|stimulus|grant|allowance|subsidy|relief|payout|overpayment)';
+  '(refund|rebate|reimbursement|compensation|settlement|stimulus|grant|allowance|subsidy|relief|payout|overpayment|AMOUNT (check|cheque))';
 const PRIZE =
   '(prizes?|rewards?|gift|present|gift ?card|voucher|jackpot|winnings|iphone|ipad|airpods)';
 
@@ -19,7 +19,7 @@ ${PARCEL} ... (can|could) not (be )?(deliver|delivered|shipped|dispatched|comple
 ${PARCEL} ... (held|on hold|suspended|stopped|detained|stuck|undeliverable|undelivered|failed|will be returned|been returned)
 (unable to|not able to|tried to|attempted to|failed to|could not|can not) (continue |complete )?(the |your )?(deliver|delivery)
 (missed|failed|unsuccessful|attempted|pending|undelivered) (your |our |a )?(delivery|parcels?|packages?|shipment)
-(incomplete|incorrect|invalid|wrong|missing|unclear|damaged|mismatch[a-z]*) ... (address|house number|street number|door number|post ?code|zip code)
+(incomplete|incorrect|invalid|wrong|missing|unclear|damaged|mismatched|mismatching) ... (address|house number|street number|door number|post ?code|zip code)
 address ... (incomplete|incorrect|invalid|wrong|missing|unclear|not match)
 (confirm|update|correct|verify|re ?enter|complete) (your|the) (correct |full )?(delivery |shipping |shipment )?address
 (confirm|update|set) (your )?(delivery|shipping) (details|information|preferences)
@@ -29,18 +29,18 @@ address ... (incomplete|incorrect|invalid|wrong|missing|unclear|not match)
 
 export const UNPAID_CHARGE = compilePhrases(`
 (unpaid|outstanding|overdue|unsettled|unresolved|delinquent|pending|past due|not paid) ... ${ROAD_CHARGE}
-${ROAD_CHARGE} ... (unpaid|outstanding|overdue|unsettled|past due|pending|not been paid|evasion)
-toll (notice|invoice|violation|bill|balance|payment)|(pay|settle) (your|the) ${ROAD_CHARGE}|penalty (charge )?notice
+${ROAD_CHARGE} ... (unpaid|outstanding|overdue|unsettled|past due|pending|not been paid|without payment|evasion)
+toll (notice|invoice|violation|bill|balance|payment)|(pay|settle) (your|the) ${ROAD_CHARGE}|penalty (charge )?notice|camera ... your (vehicle|car)
 (suspend|suspension of|revoke|lose) ... (licen[cs]e|registration|driving privileges)
 `);
 
 export const ACCOUNT_THREAT = compilePhrases(`
 ${ACCOUNT} ... (${LOCKED}|on hold|under review|will be closed|been closed|deleted|suspension|closure|deactivation)
 (${LOCKED}|locking|closing|suspending|suspend|hold on|restrictions? on) (access to )?your ... ${ACCOUNT}
-(unusual|suspicious|irregular|unauthori[sz]ed|fraudulent|abnormal) (account |card )?(activit[a-z]+|transactions?|log ?ins?|sign ?in|access|attempts?|charges?|purchases?|payments?|operation)
+(unusual|suspicious|irregular|unauthori[sz]ed|fraudulent|abnormal) (account |card )?(activity|activities|transactions?|log ?ins?|sign ?in|access|attempts?|charges?|purchases?|payments?|operation)
 (unlock|unblock|restore|re ?activate|regain|recover|verify|validate|secure) (your ... |full )?${ACCOUNT}
 (kyc|pan card|pan|bvn|aadhaa?r) ... (expired|expire|expires|pending|suspended|incomplete|not updated|update)
-(update|complete|verify|link) (your )?(e ?)?(kyc|pan|bvn)|verify your identity
+(update|complete|verify) (your )?(e ?)?(kyc|pan|bvn)|verify your identity
 (apple id|password|mailbox|passcode|sim) ... (has expired|due to expire|will expire|expires today)
 `);
 
@@ -49,13 +49,13 @@ export const ACTIVITY_ALERT = compilePhrases(`
 you (did|do|have) not (make|made|authori[sz]ed?|recogni[sz]e|request|requested|attempt|perform|initiate|place|order|purchased?)
 new (payee|recipient|beneficiary|device|log ?in|sign ?in|ip address)|(log ?in|sign ?in) attempts?
 if (you )?not ... (cancel|verify|visit|click)|to (dispute|cancel|decline|stop) (it|this (payment|transaction|request))|to dispute
-someone ... (signed|sign|logged|log|accessed|access)
+did you (just )?(attempt|authori[sz]e)|someone ... (signed|sign|logged|log|accessed|access)
 `);
 
 export const BILLING_PROBLEM = compilePhrases(`
 ${BILL} ... (failed|declined|unsuccessful|rejected|not be (processed|completed|renewed)|not go through|not process|(has|been) (ended|expired|paused))
 (problems?|trouble|issues?|error|failure) (with|in processing|processing) ... (${BILL}|account)
-(unable to|not able to|could not|failed to|can not) (process|validate|authori[sz]e|renew|charge|take|collect|verify) your
+(unable to|not able to|could not|failed to|can not) (process|validate|authori[sz]e|renew|bill|charge|take|collect|verify) your
 (update|fix|renew|confirm) your (billing|payment|bill|card details)
 `);
 
@@ -63,7 +63,7 @@ export const REFUND_OFFER = compilePhrases(`
 (claim|receive|collect|access|accept|get|request|apply for) (your|the|this) ... ${PAYOUT}
 (eligible|entitled|qualify|qualified|due|owed) ... ${PAYOUT}
 ${PAYOUT} ... (ready|waiting|pending|available|unclaimed|approved)|(tax|unclaimed|pending|outstanding) (refund|rebate|funds|money)
-you are (owed|due)|we owe you|refunding you|you (have |were |have been )?(overpaid|overcharged)
+you are (owed|due)|we ... owe you|refunding you|you (have |were |have been )?(overpaid|overcharged)
 (cost of living|winter fuel|winter heating|energy support|energy bill|inflation relief) (payment|allowance|subsidy|support|check|scheme)
 claim (it|your AMOUNT|your (money|funds|payment))|deposit your (money|funds)
 `);
@@ -106,6 +106,17 @@ your ... (card|account) (has been )?charged (with |for )?AMOUNT
 
 export const UNEXPECTED_ORDER = compilePhrases(`
 (order|subscription|membership|plan|protection|antivirus) ... (auto ?renewed|been renewed|will (auto ?)?renew|will be (auto ?)?renewed|renews today)
-(order|purchase) (of|for) ... (iphone|macbook|ipad|laptop|bitcoin|btc|gift cards?|tv)
+(order|purchase|AMOUNT) (of|for) ... (iphone|macbook|ipad|laptop|bitcoin|btc|gift cards?|tv)
 (did|do|have) not (place|order|(make|authori[sz]e|recogni[sz]e) this order)|not your order
+pre ?authori[sz]ation of AMOUNT|apple id ... (used|charged)
+`);
+
+export const CANCELLATION_PROMPT = compilePhrases(`
+to cancel|(a|for) refund|to stop (the|this)|(did|do|have) not|not (you|your)
+`);
+
+// A gift that comes with a purchase, a visit or a birthday is ordinary marketing.
+export const SHOP_PROMOTION = compilePhrases(`
+(any|every|next|first) (purchase|order|visit|bill|recharge)|in ?store|birthday|cashback|use code|(NUMBER|AMOUNT) off|tcs?|tnc
+(in|on) the ... app
 `);

@@ -3,6 +3,10 @@ import { extractLinks } from './extractLinks.js';
 import { findProperNames, getLinkRelation } from './linkRelation.js';
 import { tokenize } from './tokenize.js';
 
+const PARTIAL_ACCOUNT_NUMBER =
+  /(?:\bending(?: in| with)?|\b(?:card|a\/c|acct?|account)(?: no)?|\bx|xx|\*|\.\.)[ .:(#-]{0,3}\d{3,6}\b/i;
+const AVAILABLE_BALANCE = /\b(?:avl|avbl|avail|available)\.? (?:bal|limit|lmt)/i;
+
 /** A listed brand's domains are known, so its name on any other site is no sign of honesty. */
 function removeBrandTokens(tokens, mentions) {
   const remainingTokens = [...tokens];
@@ -46,4 +50,9 @@ export function findLinkByRelation(message, relations) {
 /** Returns a link whose owner neither the lists nor the text account for, or null. */
 export function findUnverifiedLink(message) {
   return findLinkByRelation(message, ['unrelated', 'hidden', 'chat']);
+}
+
+/** Banks quote the end of a card number, or a balance. A mass mailing cannot know either. */
+export function hasAccountDetails({ prose }) {
+  return PARTIAL_ACCOUNT_NUMBER.test(prose) || AVAILABLE_BALANCE.test(prose);
 }

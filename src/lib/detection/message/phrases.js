@@ -5,17 +5,16 @@ const NEGATION_WINDOW_LENGTH = 120;
 
 // "Never share" and "we will not ask you to share" negate a phrase. "If you do not pay" does not.
 const NEGATION =
-  /(?:(?<! if you (?:do|have)| if) (?:no|not|never|no need|nobody will)(?: to| ever| be| been)?| (?:never|not|no one will|nobody will)(?: ever)? (?:ask|call|text|phone|request|require|contact|send)s?(?: [^ .]+)*| (?:beware|scammers|fraudsters|if (?:anyone|someone) (?:asks|calls|tells))(?: [^ .]+)*)$/;
+  /(?:(?<! if you (?:do|have)| if) (?:no|not|never|no need|nobody will)(?: to| ever| be| been)?| (?:never|not|no one will|nobody will)(?: ever)? (?:ask|call|text|phone|request|require|contact|send)s?(?: [^ .]+)*| (?:beware|scammers|fraudsters|(?:links?|calls?|anyone) asking|if (?:anyone|someone) (?:asks|calls|tells))(?: [^ .]+)*)$/;
 
 /**
- * Compiles `list`, which has one phrase on each line; an indented line continues the one above.
+ * Compiles `list`, which has one phrase on each line.
  * A phrase is a regular expression over the words of tokenize. " ... " stands for up to five
  * other words of the same sentence.
  */
 export function compilePhrases(list) {
   const source = list
     .trim()
-    .replace(/\n +/g, '')
     .replace(/\n/g, '|')
     .replace(/\((?!\?)/g, '(?:')
     .replace(GAP, GAP_PATTERN);
@@ -29,6 +28,8 @@ function formatEvidence([matchedText, ...gaps]) {
     .reduce((text, gap) => text.replace(`${gap} `, ' … '), matchedText)
     .replace(/ \./g, '')
     .replace(/(?: (?:[A-Z]+|…))+/g, ' …')
+    .replace(/ i /g, ' I ')
+    .replace(/ can not/g, ' cannot')
     .trim();
 }
 

@@ -8,7 +8,6 @@ import {
   DEVICE_THREAT,
   LOAN_OFFER,
   PARCEL_PROBLEM,
-  PRIZE_OFFER,
   REFUND_OFFER,
   UNPAID_CHARGE,
 } from './lurePhrases.js';
@@ -19,7 +18,7 @@ import {
   matchFamilyMoneyRequest,
   matchFamilyNewNumber,
   matchLotteryWin,
-  matchUnrelatedSite,
+  matchPrizeOffer,
 } from './lureRules.js';
 import {
   CODE_REQUEST,
@@ -33,6 +32,7 @@ import {
   MONEY_TRANSFER,
   PAYMENT_DEMAND,
 } from './scamPhrases.js';
+import { matchSenderLookalike, matchThrowawaySite, matchUnrelatedSite } from './siteRules.js';
 import { matchScamWording } from './wordingScore.js';
 
 /**
@@ -63,7 +63,7 @@ const PRETEXT_RULES = [
   { code: 'account_threat', weight: 25, match: createLureMatcher(ACCOUNT_THREAT) },
   { code: 'billing_lure', weight: 25, match: createLureMatcher(BILLING_PROBLEM) },
   { code: 'refund_lure', weight: 25, match: createLureMatcher(REFUND_OFFER) },
-  { code: 'prize_lure', weight: 25, match: createLureMatcher(PRIZE_OFFER) },
+  { code: 'prize_lure', weight: 25, match: matchPrizeOffer },
   { code: 'device_threat', weight: 25, match: createLureMatcher(DEVICE_THREAT) },
   { code: 'loan_lure', weight: 25, match: createLureMatcher(LOAN_OFFER) },
   { code: 'curiosity_lure', weight: 20, match: createLureMatcher(CURIOSITY_BAIT) },
@@ -80,5 +80,7 @@ export const MESSAGE_RULES = [
   { code: 'disguised_text', weight: 20, match: matchDisguisedText },
   { code: 'scam_wording', weight: 25, match: matchScamWording },
   ...BASE_MESSAGE_RULES,
+  { code: 'sender_lookalike', weight: 20, match: matchSenderLookalike },
+  { code: 'throwaway_site', weight: 15, match: matchThrowawaySite },
   { code: 'unrelated_site', weight: 10, match: matchUnrelatedSite },
 ];

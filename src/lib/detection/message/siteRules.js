@@ -1,0 +1,39 @@
+import { hasAccountDetails } from './parseMessage.js';
+
+// Digits among the letters, or no vowel: "k8zq2", "vqljmq". A lone 2 or 4 is a word, as in "way2go".
+const THROWAWAY_LABEL =
+  /^(?=[a-z\d]{5,12}$)(?:.*[a-z](?![24][a-z]|24[a-z])\d+[a-z].*|[^aeiou\d]+)$/;
+
+function listUnrelatedLinks({ links }) {
+  return links.filter(({ relation }) => relation === 'unrelated');
+}
+
+/** A link rule cannot trust an everyday word such as "chase" in a host. The sender settles it. */
+export function matchSenderLookalike(message) {
+  if (!message.sender) return null;
+  const { brand, name } = message.sender;
+  const lookalike = listUnrelatedLinks(message).find(({ link, organization }) => {
+    const labelWords = link.siteLabel.split(/[^a-z]+/);
+    return (
+      !organization &&
+      labelWords.length > 1 &&
+      brand.hostWords.some(({ word }) => labelWords.includes(word))
+    );
+  });
+  return lookalike ? { params: { institution: name, site: lookalike.link.siteDomain } } : null;
+}
+
+export function matchThrowawaySite(message) {
+  const throwaway = listUnrelatedLinks(message).find(
+    ({ link }) => THROWAWAY_LABEL.test(link.siteLabel) && link.path.length > 1,
+  );
+  return throwaway ? { params: { site: throwaway.link.siteDomain } } : null;
+}
+
+export function matchUnrelatedSite(message, findings) {
+  if (findings.some(({ code }) => code === 'sender_mismatch')) return null;
+  const [unrelated] = listUnrelatedLinks(message);
+  return unrelated && !hasAccountDetails(message)
+    ? { params: { site: unrelated.link.siteDomain } }
+    : null;
+}
