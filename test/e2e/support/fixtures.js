@@ -19,25 +19,27 @@ function isUnexpectedLog(message) {
 }
 
 /** Fails any test that sends a request beyond localhost, throws, or logs an error or warning. */
+export async function runGuarded(context, runTest) {
+  const violations = [];
+  await context.route(
+    (url) => url.protocol.startsWith('http') && !LOCAL_HOSTNAMES.includes(url.hostname),
+    (route) => {
+      violations.push(`External request: ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  context.on('weberror', (event) => violations.push(`Uncaught: ${event.error().stack}`));
+  context.on('console', (message) => {
+    if (isUnexpectedLog(message)) violations.push(`Console: ${message.text()}`);
+  });
+
+  await runTest(context);
+
+  expect(violations).toEqual([]);
+}
+
 export const test = baseTest.extend({
-  context: async ({ context }, runTest) => {
-    const violations = [];
-    await context.route(
-      (url) => url.protocol.startsWith('http') && !LOCAL_HOSTNAMES.includes(url.hostname),
-      (route) => {
-        violations.push(`External request: ${route.request().url()}`);
-        return route.abort();
-      },
-    );
-    context.on('weberror', (event) => violations.push(`Uncaught: ${event.error().stack}`));
-    context.on('console', (message) => {
-      if (isUnexpectedLog(message)) violations.push(`Console: ${message.text()}`);
-    });
-
-    await runTest(context);
-
-    expect(violations).toEqual([]);
-  },
+  context: ({ context }, runTest) => runGuarded(context, runTest),
 });
 
 export { expect };
