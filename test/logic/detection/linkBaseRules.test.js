@@ -50,6 +50,7 @@ describe.each([
       'apple-id-verify.test',
       'chase.com.example.net',
       'upstracking.test',
+      'apple.example.net',
       'microsoft-login.azurewebsites.net',
     ],
     nonMatches: [
@@ -59,6 +60,8 @@ describe.each([
       'groups.google.com',
       'www.quillbrookpineapple.com',
       'apple-orchard.test',
+      'apple-tree-delivery.test',
+      'secure.booking.example.org',
       'startups-support.test',
       'revolution-cycles.test',
       'quillbrook.sharepoint.com',

@@ -1,5 +1,5 @@
 import { parseLink } from './parseLink.js';
-import { LINK_RULES } from './rules.js';
+import { selectRules } from './rules.js';
 
 /** Returns `{ link, findings, organization }` for the link record `link`. */
 export function applyRules(rules, link) {
@@ -20,5 +20,5 @@ export function applyRules(rules, link) {
 /** Judges typed, pasted or extracted `text`. Returns the result of applyRules, or `{ error }`. */
 export function analyzeLink(text) {
   const parsed = parseLink(text);
-  return parsed.error ? parsed : applyRules(LINK_RULES, parsed.link);
+  return parsed.error ? parsed : applyRules(selectRules(parsed.link), parsed.link);
 }

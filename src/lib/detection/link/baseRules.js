@@ -1,5 +1,5 @@
 import { SUSPICIOUS_TLDS } from '../lists/suspiciousTlds.js';
-import { findBrandInHost } from './brandMatch.js';
+import { createBrandEvidence, findBrandInHost } from './brandMatch.js';
 
 const MAX_ORDINARY_SUBDOMAIN_COUNT = 4;
 const MAX_ORDINARY_URL_LENGTH = 120;
@@ -9,8 +9,8 @@ export function matchIpHost({ isIp, host }) {
 }
 
 // Parsing converts every non-ASCII host to Punycode, so this covers mixed scripts too.
-export function matchPunycodeHost({ host, unicodeHost }) {
-  return unicodeHost === host ? null : { params: { host, unicodeHost } };
+export function matchPunycodeHost({ isPunycode, host, unicodeHost }) {
+  return isPunycode ? { params: { host, unicodeHost } } : null;
 }
 
 export function matchAtSign({ url, host, hasUserinfo, path, query, fragment, isKnownSite }) {
@@ -22,8 +22,7 @@ export function matchAtSign({ url, host, hasUserinfo, path, query, fragment, isK
 }
 
 export function matchBrandMismatch(link) {
-  const brand = findBrandInHost(link);
-  return brand && { brand, params: { brand: brand.name, site: link.siteDomain } };
+  return createBrandEvidence(findBrandInHost(link), link);
 }
 
 export function matchShortener({ isShortener, siteDomain }) {

@@ -1,4 +1,15 @@
 import { getBrands } from '../lists/organizations.js';
+import { parseWords } from '../lists/table.js';
+
+// These are imitated so often that the rules ask for less evidence.
+export const MOST_IMITATED_WORDS = new Set(
+  parseWords(`
+    airbnb amazon apple barclays binance chase citibank coinbase costco docusign dropbox ebay
+    facebook fedex gmail google hsbc icloud instagram linkedin metamask microsoft natwest netflix
+    paypal roblox royalmail santander spotify tiktok usps venmo verizon walmart whatsapp yahoo
+    youtube
+  `),
+);
 
 let brandWords;
 let trieRoot;

@@ -1,6 +1,6 @@
 import { SUSPICIOUS_TLDS } from '../lists/suspiciousTlds.js';
-import { findBrandOccurrences } from './brandIndex.js';
-import { hasLureWord, isFiller } from './hostWords.js';
+import { MOST_IMITATED_WORDS, findBrandOccurrences } from './brandIndex.js';
+import { hasLureWord, isFiller, listLureWords, splitWords } from './hostWords.js';
 
 // Shorter brand words start or end other words by chance.
 const MIN_AFFIX_LENGTH = 6;
@@ -13,27 +13,53 @@ function countBoundaries({ before, after }) {
   return Number(isFiller(leadingLetters)) + Number(isFiller(trailingLetters));
 }
 
-function claimsBrand(occurrence, link) {
-  const { brandWord, before, after } = occurrence;
+/** Returns the rest of the label that holds the brand word. */
+function getLabelContext({ before, after }) {
+  return `${before.slice(before.lastIndexOf('.') + 1)}-${after.split('.', 1)[0]}`;
+}
+
+// Any business has subdomains such as "login", so they are no context for its registered name.
+function countLureWords(occurrence) {
+  const { before, after } = occurrence;
+  return listLureWords(after.includes('.') ? `${before}-${after}` : getLabelContext(occurrence))
+    .length;
+}
+
+// "apple-id" means Apple, whereas "apple-tree-delivery" means a tree.
+function isAmbiguousWordClaim(occurrence, link) {
+  if (countLureWords(occurrence) >= 2) return true;
+  const labelContext = getLabelContext(occurrence);
+  if (!splitWords(labelContext).every(isFiller)) return false;
+  if (hasLureWord(labelContext)) return true;
+  if (link.isKnownSite) return false;
+
+  const { word } = occurrence.brandWord;
+  if (link.siteLabel === word) return SUSPICIOUS_TLDS.has(link.topLevelDomain);
+  return MOST_IMITATED_WORDS.has(word) && splitWords(link.siteName).includes(word);
+}
+
+function isBrandClaim(occurrence, link) {
+  const { word, isAmbiguous } = occurrence.brandWord;
   const boundaryCount = countBoundaries(occurrence);
-  const canBeAffix = !brandWord.isAmbiguous && brandWord.word.length >= MIN_AFFIX_LENGTH;
+  const canBeAffix = !isAmbiguous && word.length >= MIN_AFFIX_LENGTH;
   if (boundaryCount < (canBeAffix ? 1 : 2)) return false;
-  if (hasLureWord(`${before}.${after}`) || DOMAIN_ENDING.test(after)) return true;
+  if (DOMAIN_ENDING.test(occurrence.after)) return true;
+  if (isAmbiguous) return isAmbiguousWordClaim(occurrence, link);
+  if (countLureWords(occurrence) > 0) return true;
 
   // A known site may name a subdomain after a customer or a subject.
   if (link.isKnownSite) return false;
-  const hasSuspiciousTld = SUSPICIOUS_TLDS.has(link.topLevelDomain);
-  if (brandWord.isAmbiguous) return link.siteLabel === brandWord.word && hasSuspiciousTld;
-  return boundaryCount === 2 || hasSuspiciousTld || link.hostingDomain !== null;
+  const isCheapHost = SUSPICIOUS_TLDS.has(link.topLevelDomain) || link.hostingDomain !== null;
+  return boundaryCount === 2 || isCheapHost;
 }
 
 /** Returns the brand whose name is a part of the host of a site that it does not own, or null. */
 export function findBrandInHost(link) {
   if (link.hasRestrictedSuffix) return null;
 
-  const name = link.isKnownSite ? link.siteName.slice(0, -link.siteLabel.length) : link.siteName;
+  const name = link.isKnownSite ? link.siteSubdomain : link.siteName;
   const match = findBrandOccurrences(name).find(
-    (occurrence) => occurrence.brandWord.brand !== link.siteOwner && claimsBrand(occurrence, link),
+    (occurrence) => occurrence.brandWord.brand !== link.siteOwner && isBrandClaim(occurrence, link),
   );
   return match?.brandWord.brand ?? null;
 }
@@ -61,4 +87,9 @@ export function findBrandInPath(path) {
       !isInArticleTitle(occurrence),
   );
   return match?.brandWord.brand ?? null;
+}
+
+/** Returns a rule's result for `brand`, or null when `brand` is null. */
+export function createBrandEvidence(brand, { siteDomain }) {
+  return brand && { brand, params: { brand: brand.name, site: siteDomain } };
 }

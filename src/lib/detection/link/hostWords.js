@@ -1,46 +1,65 @@
 import { parseWords } from '../lists/table.js';
 
-// Words that scam hosts add to a brand to suggest an account, a payment or a delivery.
-const LURE_WORDS = parseWords(`
-  account accounts activate airdrop alert alerts auth authenticate billing cancel claim claims
-  confirm customer customs delivery findmy fraud giftcard helpdesk id invoice locate locked login
-  logins logon official package parcel password pay payee payment payments prize rebate recover
-  recovery redeliver redelivery refund refunds renew renewal reschedule reset restore reward
-  rewards secure secured security service shipment shipping signin signon sso support suspended
-  toll tolls track tracking unlock unpaid update updates validate verification verified verify
-  wallet webmail
+// Words for a problem to fix or a windfall to collect, which honest site names seldom hold.
+export const ALARM_WORDS = parseWords(`
+  airdrop confirm locked redeliver redelivery reschedule suspended unauthorised unauthorized unpaid
+  validate verification verify
 `);
+
+// Words that scam hosts add to a brand to suggest an account, a payment or a delivery.
+const LURE_WORDS = [
+  ...ALARM_WORDS,
+  ...parseWords(`
+    account accounts activate alert alerts auth authenticate billing cancel claim claims customer
+    customs delivery findmy fraud giftcard helpdesk id invoice locate login logins logon official
+    package parcel password pay payee payment payments prize rebate recover recovery refund refunds
+    renew renewal reset restore reward rewards secure secured security shipment shipping signin
+    signon sso support toll tolls track tracking unlock update updates verified wallet webmail
+  `),
+];
 
 // Words that say nothing alone, but do not turn a brand into a different name.
 const NEUTRAL_WORDS = parseWords(`
   access app apps au bank banking ca card care center centre co com connect de fr get gift go gov
-  help home info jp live mail member mobile my net new online portal post prime services shop
-  store tax team uk us usa user web www
+  help home info jp live mail member mobile my net new online portal post prime service services
+  shop store tax team uk us usa user web www
 `);
 
-const LURE_WORD_SET = new Set(LURE_WORDS);
-const FILLER_WORD = [...LURE_WORDS, ...NEUTRAL_WORDS]
-  .sort((first, second) => second.length - first.length)
-  .join('|');
+function sortLongestFirst(words) {
+  return [...words].sort((first, second) => second.length - first.length);
+}
+
+const FILLER_WORD = sortLongestFirst([...LURE_WORDS, ...NEUTRAL_WORDS]).join('|');
 const FILLER = new RegExp(`^(?:${FILLER_WORD}){0,3}$`);
-const BETWEEN_FILLERS = new RegExp(`^(?:${FILLER_WORD})?(.{4,}?)(?:${FILLER_WORD}){0,2}$`);
-// Shorter lure words occur by chance inside other words.
-const LONG_LURE_WORD = new RegExp(LURE_WORDS.filter((word) => word.length > 4).join('|'));
+const LEADING_FILLER = new RegExp(`^(?:${FILLER_WORD})`);
+const TRAILING_FILLER = new RegExp(`(?:${FILLER_WORD}){1,2}$`);
+// Short lure words occur by chance inside other words, so they must stand alone.
+const LURE_WORD = new RegExp(
+  sortLongestFirst(LURE_WORDS)
+    .map((word) => (word.length > 4 ? word : `\\b${word}\\b`))
+    .join('|'),
+  'g',
+);
 
 /** Returns whether `letters` is empty or consists of lure words and neutral words. */
 export function isFiller(letters) {
   return FILLER.test(letters);
 }
 
-/** Returns `part` without the filler at its ends: "mypaypa1login" gives "paypa1". */
-export function removeFiller(part) {
-  return BETWEEN_FILLERS.exec(part)?.[1] ?? part;
+/** Returns `part` with and without its filler: "mypaypa1login", "mypaypa1" and "paypa1". */
+export function listStems(part) {
+  const head = part.replace(TRAILING_FILLER, '');
+  return new Set([part, head, head.replace(LEADING_FILLER, '')]);
 }
 
 export function splitWords(text) {
   return text.match(/[a-z]+/g) ?? [];
 }
 
+export function listLureWords(text) {
+  return text.match(LURE_WORD) ?? [];
+}
+
 export function hasLureWord(text) {
-  return LONG_LURE_WORD.test(text) || splitWords(text).some((word) => LURE_WORD_SET.has(word));
+  return listLureWords(text).length > 0;
 }

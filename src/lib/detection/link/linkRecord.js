@@ -37,6 +37,7 @@ function listParentDomains(host) {
 export function createLinkRecord(urlParts, wrapperNames) {
   const { url, scheme, hasUserinfo, host, isIp, path, query, fragment } = urlParts;
   const { domain, publicSuffix, subdomain, isIcann, isPrivate } = parseDomain(host, DOMAIN_OPTIONS);
+  const unicodeHost = host.includes('xn--') ? punycode.toUnicode(host) : host;
   const bareHost = host.startsWith('www.') ? host.slice('www.'.length) : host;
   const parentDomains = isIp ? [] : listParentDomains(bareHost);
 
@@ -60,7 +61,8 @@ export function createLinkRecord(urlParts, wrapperNames) {
     scheme,
     hasUserinfo,
     host,
-    unicodeHost: host.includes('xn--') ? punycode.toUnicode(host) : host,
+    unicodeHost,
+    isPunycode: unicodeHost !== host,
     path,
     query,
     fragment,
@@ -73,6 +75,7 @@ export function createLinkRecord(urlParts, wrapperNames) {
     hasRestrictedSuffix,
     siteDomain: siteLabel ? `${siteLabel}.${siteSuffix}` : host,
     siteName,
+    siteSubdomain: siteName.slice(0, -siteLabel.length - 1),
     siteLabel,
     siteSuffix,
     hostingDomain,

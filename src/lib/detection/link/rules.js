@@ -9,6 +9,18 @@ import {
   matchShortener,
   matchSuspiciousTld,
 } from './baseRules.js';
+import {
+  matchBrandInPath,
+  matchCmsPath,
+  matchFalseEnding,
+  matchFreeHosting,
+  matchInstallerFile,
+  matchLookalikeBrand,
+  matchLureWords,
+  matchManyDigits,
+  matchRandomPath,
+} from './extraRules.js';
+import { matchLearnedPattern, matchRandomName } from './learnedRules.js';
 
 /**
  * A rule's `match(link, findings)` receives the findings of the rules before it. It returns null,
@@ -29,4 +41,24 @@ export const BASE_RULES = [
   { code: 'long_url', weight: 5, match: matchLongUrl },
 ];
 
-export const LINK_RULES = [...BASE_RULES];
+// Traits that honest sites often share weigh 10 or less, so no two of them reach Suspicious.
+const EXTRA_RULES = [
+  { code: 'lookalike_brand', weight: 35, match: matchLookalikeBrand },
+  { code: 'false_ending', weight: 25, match: matchFalseEnding },
+  { code: 'installer_file', weight: 25, match: matchInstallerFile },
+  { code: 'brand_in_path', weight: 25, match: matchBrandInPath },
+  { code: 'cms_path', weight: 25, match: matchCmsPath },
+  { code: 'free_hosting', weight: 10, match: matchFreeHosting },
+  { code: 'lure_words', weight: 10, match: matchLureWords },
+  { code: 'random_name', weight: 10, match: matchRandomName, isLearned: true },
+  { code: 'many_digits', weight: 10, match: matchManyDigits },
+  { code: 'random_path', weight: 5, match: matchRandomPath },
+  { code: 'learned_pattern', weight: 25, match: matchLearnedPattern, isLearned: true },
+];
+
+const ALL_RULES = [...BASE_RULES, ...EXTRA_RULES];
+
+/** The extra rules estimate who is behind a site, which is pointless where that is known. */
+export function selectRules({ owner, hasRestrictedSuffix, isShortener }) {
+  return owner !== null || hasRestrictedSuffix || isShortener ? BASE_RULES : ALL_RULES;
+}

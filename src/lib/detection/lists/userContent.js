@@ -11,37 +11,40 @@ codeanyapp.com codeberg.page cpanel.site cprapid.com csb.app ct.ws cyclic.app de
 deta.dev dreamhosters.com dweb.link dx.am edgeone.app elasticbeanstalk.com epizy.com esy.es
 fast-page.org fastly.net firebaseapp.com fleek.co fly.dev free.nf freecluster.eu freehostia.com
 freewebhostmost.com fwh.is getenjoyment.net gitee.io github.io gitlab.io glitch.me great-site.net
-herokuapp.com hf.space hol.es hostingersite.com hstn.me html-5.me iblogger.org ic0.app icp0.io
-infinityfreeapp.com infy.uk is-a.dev is-best.net is-great.net is-great.org kesug.com kinsta.app
-kinsta.cloud kinsta.page koyeb.app likesyou.org lima-city.de liveblog365.com lovable.app
-lovestoblog.com medianewsonline.com my-board.org my-style.in myartsonline.com mybluehost.me
-mydiscussion.net myftpupload.com mygamesonline.org mypressonline.com mywebcommunity.org
-neocities.org netlify.app netlify.com nftstorage.link nichesite.org now.sh on-fleek.app
-ondigitalocean.app onlinewebshop.net onrender.com pages.dev pantheonsite.io pe.hu plesk.page
-pythonanywhere.com r2.dev railway.app repl.co replit.app replit.dev rf.gd run.app
-scienceontheweb.net sportsontheweb.net stackblitz.io streamlit.app surge.sh swtest.ru temp.domains
+gt.tc herokuapp.com hf.space hol.es hostingersite.com hstn.me html-5.me hyperphp.com iblogger.org
+ic0.app iceiy.com icp0.io infinityfreeapp.com infy.uk is-a.dev is-best.net is-great.net is-great.org
+jdevcloud.com justns.ru kesug.com kinsta.app kinsta.cloud kinsta.page koyeb.app likesyou.org
+lima-city.de liveblog365.com lovable.app lovestoblog.com medianewsonline.com meusitehostgator.com.br
+my-board.org my-style.in myartsonline.com mybluehost.me mydiscussion.net myftpupload.com
+mygamesonline.org mypressonline.com mytemp.website mywebcommunity.org neocities.org netlify.app
+netlify.com nftstorage.link nichesite.org now.sh nxcli.io on-fleek.app ondigitalocean.app
+onlinewebshop.net onrender.com pages.dev pantheonsite.io pe.hu plesk.page pythonanywhere.com r2.dev
+railway.app repl.co replit.app replit.dev rf.gd run.app scienceontheweb.net serv00.net site44.com
+sportsontheweb.net stackblitz.io streamlit.app surge.sh swtest.ru temp.domains temporary.link
 temporary.site tempurl.host tiiny.site totalh.net tw1.ru unaux.com vercel.app vusercontent.net
 w3s.link w3spaces.com wasmer.app web.app web.core.windows.net web1337.net webcindario.com
-workers.dev wpcomstaging.com wpengine.com wpenginepowered.com wuaze.com xsph.ru zeabur.app zya.me
+workers.dev wpcomstaging.com wpdevcloud.com wpengine.com wpenginepowered.com wuaze.com xsph.ru
+zeabur.app zya.me
 `;
 
 const SITE_BUILDERS = `
 angelfire.com bitrix24.site blogspot.ca blogspot.co.uk blogspot.com blogspot.com.au blogspot.com.br
 blogspot.com.es blogspot.de blogspot.fr blogspot.in blogspot.it blogspot.jp blogspot.mx blogspot.nl
 blogspot.pt blogspot.ru boxmode.io bravesites.com brizy.site bubbleapps.io canva.site carrd.co
-clickfunnels.com company.site crd.co daftpage.com dorik.io durable.co editorx.io flazio.com
-flutterflow.app framer.ai framer.app framer.media framer.website gamma.site gitbook.io glide.page
-godaddysites.com grapedrop.net hpage.com hs-sites.com hubspotpagebuilder.com jigsy.com jimdo.com
-jimdofree.com jimdosite.com jouwweb.nl mailchimpsites.com mailerpage.io mobirisesite.com mozello.com
-mozellosite.com multiscreensite.com my-free.website myclickfunnels.com myfreesites.net
-myportfolio.com mystrikingly.com mywebselfsite.net narod.ru nicepage.io notion.site odoo.com
-onepage.me onepage.website pagecloud.com pagedemo.co renderforestsites.com simdif.com simplesite.com
-site123.me sitebeat.site sitelio.me sitew.org sitey.me softr.app square.site strikingly.com
-studio.site super.site systeme.io teleporthq.app tilda.ws tripod.com typedream.app ubpages.com
-ucoz.com ucoz.net ucoz.ru ucraft.site ukit.me umso.co univer.se uwu.ai vev.site webador.co.uk
-webador.com webflow.io weblium.site webnode.com webnode.es webnode.fr webnode.it webnode.page
-webs.com website2.me websiteseguro.com webstarts.com webwave.dev weebly.com weeblysite.com
-wixsite.com wixstudio.com wixstudio.io wordpress.com yolasite.com zohosites.com zohosites.eu
+chatbot.page clickfunnels.com company.site crd.co daftpage.com dorik.io durable.co editorx.io
+flazio.com flutterflow.app framer.ai framer.app framer.media framer.website gamma.site ghost.io
+gitbook.io glide.page godaddysites.com grapedrop.net hpage.com hs-sites.com hubspotpagebuilder.com
+jigsy.com jimdo.com jimdofree.com jimdosite.com jouwweb.nl m-pages.com mailchimpsites.com
+mailerpage.io mobirisesite.com mozello.com mozellosite.com multiscreensite.com my-free.website
+myclickfunnels.com myfreesites.net myportfolio.com mystrikingly.com mywebselfsite.net narod.ru
+nicepage.io notion.site odoo.com onepage.me onepage.website pagecloud.com pagedemo.co
+renderforestsites.com simdif.com simplesite.com site123.me sitebeat.site sitelio.me sitew.org
+sitey.me softr.app square.site strikingly.com studio.site super.site systeme.io teemill.com
+teleporthq.app tilda.ws tripod.com typedream.app ubpages.com ucoz.com ucoz.net ucoz.ru ucraft.site
+ukit.me umso.co univer.se uwu.ai vev.site webador.co.uk webador.com webadorsite.com webflow.io
+weblium.site webnode.com webnode.es webnode.fr webnode.it webnode.page webs.com website2.me
+websiteseguro.com webstarts.com webwave.dev webydo.com weebly.com weeblysite.com wixsite.com
+wixstudio.com wixstudio.io wordpress.com yolasite.com zapier.app zohosites.com zohosites.eu
 zyrosite.com
 `;
 

@@ -19,6 +19,7 @@ BBVA | bbva | BBVA | bbva.com bbva.es bbva.mx bbva.pe bbva.com.co bbva.com.ar bb
 Belfius | belfius | Belfius | belfius.be
 BNP Paribas | bnpparibas | BNP Paribas | bnpparibas.com bnpparibas.fr bnpparibas.net bnpparibas.pl
   mabanque.bnpparibas group.bnpparibas bnpparibasfortis.be bnl.it hellobank.fr consorsbank.de
+  bnpparibas.de
 BoursoBank | boursobank boursorama | BoursoBank, Boursorama | boursobank.com boursorama.com
 BPER Banca | bper | BPER | bper.it
 bunq | bunq | bunq | bunq.com

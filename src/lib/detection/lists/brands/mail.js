@@ -21,7 +21,15 @@ Google | google gmail | Google, Gmail | google.com google.co.uk google.ie google
   photos.app.goo.gl share.google calendar.app.google maps.app.goo.gl gstatic.com android.com
   chrome.com withgoogle.com googleblog.com googlesource.com googleadservices.com
   googletagmanager.com google-analytics.com googlesyndication.com googlevideo.com
-  thinkwithgoogle.com blog.google about.google safety.google ai.google
+  thinkwithgoogle.com blog.google about.google safety.google ai.google google.ad google.al google.am
+  google.az google.ba google.by google.cd google.ci google.cm google.ge google.hn google.iq
+  google.is google.jo google.kg google.kz google.la google.li google.lu google.md google.me
+  google.mk google.mn google.mu google.mv google.rw google.sn google.td google.tn google.tt
+  google.co.ao google.co.bw google.co.cr google.co.mz google.co.tz google.co.ug google.co.uz
+  google.co.zm google.co.zw google.com.af google.com.bh google.com.bo google.com.cy google.com.do
+  google.com.et google.com.fj google.com.gt google.com.jm google.com.kh google.com.kw google.com.lb
+  google.com.ly google.com.mm google.com.mt google.com.na google.com.ni google.com.np google.com.om
+  google.com.pa google.com.pr google.com.py google.com.qa google.com.sv
 IONOS | ionos | IONOS | ionos.com ionos.de ionos.co.uk ionos.fr ionos.es ionos.it ionos.ca ionos.mx
 Microsoft | microsoft microsoftonline office365 microsoft365 outlook? hotmail onedrive sharepoint
   xbox? | Microsoft, Outlook?, Hotmail, Office 365, OneDrive, Xbox | microsoft.com
@@ -37,5 +45,6 @@ WEB.DE | | WEB.DE | web.de
 Yahoo | yahoo | Yahoo | yahoo.com yahoo.co.jp yahoo.co.uk yahoo.fr yahoo.de yahoo.es yahoo.it
   yahoo.ca yahoo.com.au yahoo.com.br yahoo.co.in yahoo.net ymail.com yahooinc.com yimg.com yhoo.it
 Yandex | yandex | Yandex | yandex.ru yandex.com yandex.net yandex.kz yandex.by yandex.com.tr ya.ru
+  yandex.uz
 Zoho | zoho | Zoho | zoho.com zoho.eu zoho.in zoho.com.au
 `;

@@ -22,8 +22,8 @@ Duke Energy | duke-energy | Duke Energy | duke-energy.com
 Epic Games | epicgames fortnite | Epic Games, Fortnite | epicgames.com fortnite.com unrealengine.com
 Equifax | equifax | Equifax | equifax.com equifax.co.uk equifax.ca equifax.com.au
 Experian | experian | Experian | experian.com experian.co.uk experian.in experian.com.au
-  experianidworks.com
-Garena | garena | Garena | garena.com garena.vn garena.co.id garena.co.th garena.tw
+  experianidworks.com experian.de
+Garena | garena | Garena | garena.com garena.vn garena.co.id garena.co.th garena.tw garena.sg
 GoDaddy | godaddy | GoDaddy | godaddy.com
 HBO Max | hbomax | HBO Max, HBO | hbomax.com max.com hbo.com
 Hulu | hulu? | Hulu | hulu.com hulu.jp

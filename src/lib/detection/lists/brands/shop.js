@@ -14,7 +14,7 @@ Amazon | amazon primevideo | Amazon, Prime Video | amazon.com amazon.co.uk amazo
   amazon.com.be amazon.ie amazon.cn amazon.co.za amazon.jobs amazon.science a.co amzn.to amzn.com
   amzn.eu amzn.in amzn.asia primevideo.com aboutamazon.com aboutamazon.co.uk media-amazon.com
   ssl-images-amazon.com amazon-adsystem.com amazonpay.in amazontrust.com amazonses.com
-  amazonforum.com
+  amazonforum.com images-amazon.com amazonwebservices.com
 Americanas | americanas? | Lojas Americanas | americanas.com.br
 Argos | argos? | Argos | argos.co.uk
 Asda | asda? | Asda | asda.com
@@ -24,7 +24,7 @@ Costco | costco | Costco | costco.com costco.ca costco.co.uk costco.com.au costc
   costco.com.mx costco.com.tw costco.co.kr costco.es costco.fr costcotravel.com costcotravel.ca
   costcobusinessdelivery.com
 Coupang | coupang | Coupang | coupang.com
-Craigslist | craigslist | Craigslist | craigslist.org
+Craigslist | craigslist | Craigslist | craigslist.org craigslist.ca
 CVS | cvs? | CVS | cvs.com cvshealth.com caremark.com cvsspecialty.com
 Depop | depop | Depop | depop.com
 eBay | ebay | eBay | ebay.com ebay.co.uk ebay.de ebay.fr ebay.it ebay.es ebay.ca ebay.com.au ebay.ie
@@ -52,6 +52,8 @@ Marktplaats | marktplaats | Marktplaats | marktplaats.nl
 Mercado Libre | mercadolibre mercadolivre | Mercado Libre, Mercado Livre | mercadolibre.com
   mercadolibre.com.ar mercadolibre.com.mx mercadolibre.cl mercadolibre.com.co mercadolibre.com.pe
   mercadolibre.com.uy mercadolibre.com.ve mercadolibre.com.ec mercadolivre.com.br mercadolivre.com
+  mercadolibre.com.bo mercadolibre.co.cr mercadolibre.com.do mercadolibre.com.gt mercadolibre.com.ni
+  mercadolibre.com.pa mercadolibre.com.py
 Mercari | mercari | Mercari | mercari.com mercari.jp
 OLX | olx | OLX | olx.com olx.pl olx.ua olx.pt olx.ro olx.bg olx.in olx.com.br olx.com.pk olx.kz
   olx.uz olx.co.id olx.ba

@@ -41,7 +41,9 @@ ExpressVPN | expressvpn.com
 FamilySearch | familysearch.org
 Figma | figma.com
 Fiverr | fiverr.com
+Flipboard | flipboard.com
 Flowcode | flowcode.com flow.page
+Fosstodon | fosstodon.org
 Freshworks | freshworks.com freshdesk.com
 Getty Images | gettyimages.com
 GitHub | github.com github.blog
@@ -51,6 +53,7 @@ GoTo | goto.com gotomeeting.com gotowebinar.com logmein.com
 Grammarly | grammarly.com
 Greenhouse | greenhouse.io greenhouse.com grnh.se
 GroupMe | groupme.com
+Hachyderm | hachyderm.io
 Have I Been Pwned | haveibeenpwned.com
 Hays | hays.com hays.co.uk
 Hetzner | hetzner.com
@@ -63,6 +66,7 @@ iCIMS | icims.com
 ID.me | id.me
 IdentoGO | identogo.com
 Imgur | imgur.com
+Infosec Exchange | infosec.exchange
 Internet Archive | archive.org
 Issuu | issuu.com
 JetBrains | jetbrains.com
@@ -74,6 +78,7 @@ Lever | lever.co
 Linktree | linktr.ee tr.ee
 Loom | loom.com
 Malwarebytes | malwarebytes.com
+Mastodon | joinmastodon.org mastodon.social mastodon.online
 Mentimeter | mentimeter.com menti.com
 Miro | miro.com
 monday.com | monday.com
@@ -85,6 +90,7 @@ Namecheap | namecheap.com
 Naukri | naukri.com
 NordVPN | nordvpn.com nordaccount.com nordpass.com
 Notion | notion.com notion.so
+Odysee | odysee.com
 OneLogin | onelogin.com
 Onfido | onfido.com
 Opera | opera.com
