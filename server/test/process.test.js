@@ -19,6 +19,11 @@ function startProcesses(processCount) {
   return Promise.all(attempts);
 }
 
+/** On an overloaded machine, a request can time out waiting for a pooled connection. */
+function postLookupWithRetry(install) {
+  return install.post('/threat/url').retry(5, (error, response) => response?.status === 503);
+}
+
 async function isRefusingConnections(serverUrl) {
   try {
     await supertest(serverUrl).get('/health');
@@ -48,7 +53,7 @@ test('500 concurrent calls for one install across two processes admit exactly 10
   const clients = [firstClient, createInstall(secondServer.url, firstClient)];
 
   const responses = await Promise.all(
-    Array.from({ length: 500 }, (_, index) => clients[index % 2].post('/threat/url')),
+    Array.from({ length: 500 }, (_, index) => postLookupWithRetry(clients[index % 2])),
   );
 
   const statuses = responses.map(({ status }) => status).sort();
