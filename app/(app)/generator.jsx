@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { BreachPanel } from '@/components/breach/BreachPanel';
 import { Button } from '@/components/common/Button';
-import { Columns } from '@/components/common/Columns';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { GeneratorLinks } from '@/components/generator/GeneratorLinks';
 import { GeneratorOptions } from '@/components/generator/GeneratorOptions';
 import { StrengthMeter } from '@/components/generator/StrengthMeter';
+import { ActionRow } from '@/components/passwords/ActionRow';
 import { CopyButton } from '@/components/passwords/PasswordButtons';
 import { PasswordCard } from '@/components/passwords/PasswordCard';
 import { LabelDialog } from '@/components/vault/LabelDialog';
@@ -27,7 +27,7 @@ export default function GeneratorRoute() {
       <GeneratorLinks />
       <PasswordCard password={isProtected ? generator.password : null}>
         <StrengthMeter entropyBits={generator.entropyBits} />
-        <Columns minColumnWidth={135}>
+        <ActionRow>
           <Button
             icon="refresh-cw"
             isSmall
@@ -36,7 +36,7 @@ export default function GeneratorRoute() {
             variant="secondary"
           />
           <CopyButton onPress={generator.copyPassword} />
-        </Columns>
+        </ActionRow>
         {generator.needsSaveReminder && <Notice isAlert message={t('saveReminder')} />}
         <BreachPanel breach={generator.breach} onCheck={generator.checkBreach} />
       </PasswordCard>

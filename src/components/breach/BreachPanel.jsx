@@ -11,8 +11,9 @@ export function BreachPanel({ breach, storedResult, onCheck }) {
 
   return (
     <>
-      <BreachButton breach={breach} isSmall onPress={onCheck} variant="secondary" />
+      {/* Above the button, so that it appears where the user tapped and never off screen. */}
       <BreachResult breach={breach} storedResult={storedResult} />
+      <BreachButton breach={breach} isSmall onPress={onCheck} variant="secondary" />
       {breach.result && (
         <AppText align="center" color="textTertiary" variant="caption">
           {t('privacy')}

@@ -4,28 +4,34 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Columns } from '@/components/common/Columns';
 import { IconTile } from '@/components/common/IconTile';
+import { ActionRow } from '@/components/passwords/ActionRow';
 import { ROUTES } from '@/constants/routes';
 import { RADIUS } from '@/theme/layout';
 
-const LINKS = [
-  { icon: 'search', labelKey: 'breach:title', route: ROUTES.breachCheck, tone: 'blue' },
-  { icon: 'clock', labelKey: 'history.title', route: ROUTES.passwordHistory, tone: 'purple' },
-];
+function LinkCard({ icon, label, route, tone, ...cardProps }) {
+  return (
+    <Card onPress={() => router.navigate(route)} style={styles.link} {...cardProps}>
+      <IconTile icon={icon} size={32} tone={tone} />
+      <AppText variant="smallStrong">{label}</AppText>
+    </Card>
+  );
+}
 
 export function GeneratorLinks() {
   const { t } = useTranslation('generator');
 
   return (
-    <Columns>
-      {LINKS.map(({ icon, labelKey, route, tone }) => (
-        <Card key={route} onPress={() => router.navigate(route)} style={styles.link}>
-          <IconTile icon={icon} size={32} tone={tone} />
-          <AppText variant="smallStrong">{t(labelKey)}</AppText>
-        </Card>
-      ))}
-    </Columns>
+    <ActionRow>
+      <LinkCard icon="search" label={t('breach:title')} route={ROUTES.breachCheck} tone="blue" />
+      <LinkCard
+        aria-label={t('history.title')}
+        icon="clock"
+        label={t('common:tabs.history')}
+        route={ROUTES.passwordHistory}
+        tone="purple"
+      />
+    </ActionRow>
   );
 }
 
@@ -34,7 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADIUS.button,
     flexDirection: 'row',
-    flexGrow: 1,
     gap: 8,
     padding: 8,
   },

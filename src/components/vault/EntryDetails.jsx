@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { BreachPanel } from '@/components/breach/BreachPanel';
 import { AppText } from '@/components/common/AppText';
-import { Columns } from '@/components/common/Columns';
 import { Dialog } from '@/components/common/Dialog';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
+import { ActionRow } from '@/components/passwords/ActionRow';
 import { getDisplayLabel } from '@/components/passwords/concealment';
 import { CopyButton, RevealButton } from '@/components/passwords/PasswordButtons';
 import { PasswordCard } from '@/components/passwords/PasswordCard';
@@ -31,10 +31,10 @@ export function EntryDetails({ details }) {
         </AppText>
       </View>
       <PasswordCard password={revealedPassword}>
-        <Columns>
+        <ActionRow>
           <RevealButton isRevealed={revealedPassword !== null} onPress={details.toggleReveal} />
           <CopyButton onPress={details.copyPassword} variant="primary" />
-        </Columns>
+        </ActionRow>
       </PasswordCard>
       <ReuseNotice isProtected={isProtected} labels={details.reusingLabels} />
       <BreachPanel

@@ -35,8 +35,11 @@ export function createEncryptedStore({ services, resolve }, name, createActions)
       }
     }
 
-    // A failure is reported through `status`.
-    const refreshStatus = () => ensureLoaded().catch(() => {});
+    /** Resolves to the new `status`, which is how it reports a failure. */
+    async function refreshStatus() {
+      await ensureLoaded().catch(() => {});
+      return get().status;
+    }
 
     /** Stores the result of `getNextEntries(entries, keyRecord)`, and then publishes it. */
     function updateEntries(getNextEntries) {
@@ -64,8 +67,7 @@ export function createEncryptedStore({ services, resolve }, name, createActions)
 
     async function resetStore() {
       // Data that has become readable since the reset was offered is kept.
-      await refreshStatus();
-      if (isResettable(get().status)) await vaultFile.removeCopies();
+      if (isResettable(await refreshStatus())) await vaultFile.removeCopies();
       await ensureLoaded();
     }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useFeatureStore } from '@/hooks/useContainer';
 
@@ -16,8 +16,10 @@ export function usePasswordRecording(password, isPaused) {
     (state) => state.recordPassword,
   );
   const [hasFailed, setHasFailed] = useState(false);
+  const timerIdRef = useRef(null);
 
   const recordNow = useCallback(() => {
+    clearTimeout(timerIdRef.current);
     recordPassword(password).then(
       () => setHasFailed(false),
       () => setHasFailed(true),
@@ -26,8 +28,8 @@ export function usePasswordRecording(password, isPaused) {
 
   useEffect(() => {
     if (isPaused) return undefined;
-    const timerId = setTimeout(recordNow, SETTLE_DELAY_MS);
-    return () => clearTimeout(timerId);
+    timerIdRef.current = setTimeout(recordNow, SETTLE_DELAY_MS);
+    return () => clearTimeout(timerIdRef.current);
   }, [isPaused, recordNow]);
 
   return { hasFailed, recordNow };

@@ -20,6 +20,10 @@ export function useEncryptedStore(storeFactory) {
     }, [load]),
   );
 
+  async function retryLoad() {
+    if ((await load()) === status) showErrorToast(t('retryFailed'));
+  }
+
   function confirmReset() {
     setIsConfirmingReset(false);
     resetStore().catch(() => showErrorToast(t('resetFailed')));
@@ -34,7 +38,7 @@ export function useEncryptedStore(storeFactory) {
       cancelReset: () => setIsConfirmingReset(false),
       confirmReset,
       requestReset: () => setIsConfirmingReset(true),
-      retryLoad: load,
+      retryLoad,
     },
   };
 }
