@@ -7,12 +7,12 @@ import { WORDING_MODEL } from './wordingWeights.generated.js';
 // The more often honest senders use a channel, the more scam-like the wording must be.
 const MIN_LOG_ODDS_BY_CHANNEL = {
   warned: -2,
-  unrelated: -0.5,
+  unrelated: -1,
   chat: 0,
-  hidden: 0.5,
+  hidden: 0,
   contact: 0.5,
-  named: 1.5,
-  helpline: 1.5,
+  named: 1,
+  helpline: 1,
   known: Infinity,
 };
 const ACCOUNT_DETAILS_LOG_ODDS = -1.5;
