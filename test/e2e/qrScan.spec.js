@@ -68,9 +68,19 @@ cameraTest.describe('with a link in view', () => {
     await expect(page.locator('video')).toHaveCount(0);
   });
 
-  cameraTest('one check is counted', async ({ page }) => {
-    await page.goto('/');
+  cameraTest('going back does not count the same code again', async ({ page }) => {
+    await getButton(page, 'Go back').click();
+    await expect(getText(page, 'You have just checked this code')).toBeVisible();
+    await getButton(page, 'Back').click();
+
     await expectUsage(page, 1);
+  });
+
+  cameraTest('the same code can be checked again on request', async ({ page }) => {
+    await getButton(page, 'Go back').click();
+    await getButton(page, 'Check it again').click();
+
+    await expect(getHeading(page, 'Safe')).toBeVisible();
   });
 });
 

@@ -39,7 +39,7 @@ export function EmptyState({ icon, title, message, tone = 'brand', children }) {
       <AppText align="center" role="heading" variant="subheading">
         {title}
       </AppText>
-      <AppText align="center" color="textSecondary">
+      <AppText align="center" color="textSecondary" style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: SPACING.gutter,
   },
+  message: { marginBottom: SPACING.tight },
   drawing: { alignSelf: 'center' },
   glyph: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -41,6 +41,6 @@ export function OptionPills({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   group: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
-  target: { flexGrow: 1, justifyContent: 'center' },
+  target: { flexGrow: 1, justifyContent: 'center', paddingVertical: 3 },
   pill: { borderRadius: RADIUS.pill, borderWidth: 1, paddingHorizontal: 14, paddingVertical: 8 },
 });

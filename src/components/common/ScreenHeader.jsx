@@ -30,6 +30,12 @@ export function ScreenHeader({ title, subtitle, action, isTab = false }) {
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', gap: 4, padding: SPACING.tight },
-  tabHeader: { gap: SPACING.item, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter },
-  titles: { flex: 1 },
+  tabHeader: {
+    columnGap: SPACING.item,
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gutter,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,18 +5,12 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { SwipeToDelete } from '@/components/common/SwipeToDelete';
 import { VERDICT_STYLES } from '@/theme/verdicts';
+import { summarizeCheck } from '@/utils/checkSummary';
 import { formatDateTime } from '@/utils/dates';
-import { toDisplayText } from '@/utils/displayText';
-
-const PREVIEW_LENGTH = 120;
-
-function getTitle({ link, input }) {
-  return link?.host ?? toDisplayText(input.replace(/\s+/g, ' ').trim().slice(0, PREVIEW_LENGTH));
-}
 
 export function HistoryRow({ record, onOpen, onDelete }) {
   const { t } = useTranslation('history');
-  const title = getTitle(record);
+  const title = summarizeCheck(record);
 
   return (
     <SwipeToDelete

@@ -17,12 +17,10 @@ export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted 
       <AppText color="textTertiary" variant="overline">
         {t('allowance.title')}
       </AppText>
-      <AppText variant="display">
-        {count}{' '}
-        <AppText color="textSecondary" style={styles.limit}>
-          {t('allowance.used', { limit })}
-        </AppText>
-      </AppText>
+      <View accessible style={styles.usage}>
+        <AppText variant="display">{count} </AppText>
+        <AppText color="textSecondary">{t('allowance.used', { limit })}</AppText>
+      </View>
       <Meter max={limit} value={count} />
       <AppText color="textSecondary" variant="small">
         {t(isExhausted ? 'allowance.exhausted' : 'allowance.remaining', {
@@ -37,5 +35,5 @@ export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 18 },
   strip: { height: 3, left: 0, position: 'absolute', right: 0, top: 0 },
-  limit: { letterSpacing: 0, lineHeight: 42 },
+  usage: { alignItems: 'baseline', flexDirection: 'row' },
 });

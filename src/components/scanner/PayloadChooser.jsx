@@ -5,7 +5,6 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
 import { RADIUS } from '@/theme/layout';
-import { toDisplayText } from '@/utils/displayText';
 
 /** Each of `choices` is `{ payload, preview }`. */
 export function PayloadChooser({ choices, onChoose, onCancel }) {
@@ -21,7 +20,7 @@ export function PayloadChooser({ choices, onChoose, onCancel }) {
       {choices.map(({ payload, preview }) => (
         <Card key={payload} onPress={() => onChoose(payload)} style={styles.choice}>
           <AppText numberOfLines={3} variant="monoSmall">
-            {toDisplayText(preview)}
+            {preview}
           </AppText>
         </Card>
       ))}

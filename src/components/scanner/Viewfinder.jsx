@@ -18,7 +18,7 @@ import { TargetFrame } from './TargetFrame';
 export function Viewfinder({ scan }) {
   const { t } = useTranslation('checks');
   const insets = useSafeAreaInsets();
-  const { Preview, errorMessage, isCameraOn, isTorchOn } = scan;
+  const { Preview, errorMessage, isCameraOn, isRepeatInView, isTorchOn } = scan;
 
   return (
     <ThemeContext value={DARK_THEME}>
@@ -29,7 +29,7 @@ export function Viewfinder({ scan }) {
             <Preview
               isTorchOn={isTorchOn}
               onError={scan.handleCameraError}
-              onScan={scan.checkPayload}
+              onScan={scan.handleScan}
               style={StyleSheet.absoluteFill}
             />
           </>
@@ -50,8 +50,11 @@ export function Viewfinder({ scan }) {
               </View>
             ) : (
               <AppText align="center" variant="bodyStrong">
-                {t('qr.hint')}
+                {t(isRepeatInView ? 'qr.repeatHint' : 'qr.hint')}
               </AppText>
+            )}
+            {isRepeatInView && (
+              <Button icon="refresh-cw" label={t('qr.checkAgain')} onPress={scan.checkAgain} />
             )}
             <Columns minColumnWidth={150}>
               <Button

@@ -5,15 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useAllowance } from '@/features/usage/hooks/useAllowance';
 import { useAppState } from '@/hooks/useAppState';
 import { useServices } from '@/hooks/useContainer';
+import { i18n } from '@/i18n';
 import { loadDetection } from '@/lib/loadDetection';
+import { summarizeCheck } from '@/utils/checkSummary';
 
 import { useCameraPermission } from './useCameraPermission';
 import { useDetectionPreload } from './useDetectionPreload';
 import { useStartCheck } from './useStartCheck';
 
 async function createChoices(payloads) {
-  const { maskSecrets } = await loadDetection();
-  return payloads.map((payload) => ({ payload, preview: maskSecrets('qr', payload) }));
+  const { analyzeInput, maskSecrets } = await loadDetection();
+  return payloads.map((payload) => {
+    const input = maskSecrets('qr', payload);
+    const analysis = analyzeInput({ kind: 'qr', input }, i18n.t);
+    // Two links in one picture often differ only in their paths.
+    return { payload, preview: analysis.normalizedUrl ?? summarizeCheck({ ...analysis, input }) };
+  });
 }
 
 export function useQrScan() {
@@ -29,6 +36,8 @@ export function useQrScan() {
   const [isReadingImage, setIsReadingImage] = useState(false);
   const [payloadChoices, setPayloadChoices] = useState([]);
   const [errorMessage, setErrorMessage] = useState(null);
+  const [checkedPayload, setCheckedPayload] = useState(null);
+  const [isRepeatInView, setIsRepeatInView] = useState(false);
   useDetectionPreload();
 
   async function checkPayload(payload) {
@@ -37,7 +46,15 @@ export function useQrScan() {
     if (outcome.resultId) {
       haptics.playImpact();
       setIsTorchOn(false);
+      setCheckedPayload(payload);
+      setIsRepeatInView(false);
     }
+  }
+
+  // On return from a result the same code is often still in view, and must not cost another check.
+  function handleScan(payload) {
+    if (payload === checkedPayload) setIsRepeatInView(true);
+    else checkPayload(payload);
   }
 
   async function checkImage(imageUri) {
@@ -73,13 +90,15 @@ export function useQrScan() {
     isCameraOn:
       isFocused && appState !== 'background' && !isReadingImage && payloadChoices.length === 0,
     isReadingImage,
+    isRepeatInView,
     isTorchOn,
     payloadChoices,
     Preview: scanner.Preview,
-    checkPayload,
+    checkAgain: () => checkPayload(checkedPayload),
     choosePayload,
     dismissChoices: () => setPayloadChoices([]),
     handleCameraError: () => setHasCameraError(true),
+    handleScan,
     openSettings: () =>
       systemSettings.openAppSettings().catch(() => setErrorMessage(t('qr.settingsFailed'))),
     scanImage,
