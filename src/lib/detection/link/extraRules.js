@@ -3,6 +3,8 @@ import { ALARM_WORDS, listLureWords } from './hostWords.js';
 import { findLookalikeBrand } from './lookalike.js';
 
 const DOMAIN_ENDING_IN_NAME = /\b(?:com|gov|co[.-](?:uk|jp)|ne[.-]jp)(?=[.-])|-gov$/;
+// A brand further along the path is out of sight, so it misleads nobody.
+const MAX_VISIBLE_PATH_LENGTH = 200;
 const MANY_DIGITS = /^(?:\D*\d){5}/;
 const MIN_LURE_WORD_COUNT = 2;
 const ALARM_WORDS_WEIGHT = 25;
@@ -23,7 +25,7 @@ export function matchLookalikeBrand(link, findings) {
 
 export function matchBrandInPath(link, findings) {
   if (hasBrandFinding(findings)) return null;
-  const brand = findBrandInPath(link.path.toLowerCase());
+  const brand = findBrandInPath(link.path.slice(0, MAX_VISIBLE_PATH_LENGTH).toLowerCase());
   return brand === link.siteOwner ? null : createBrandEvidence(brand, link);
 }
 

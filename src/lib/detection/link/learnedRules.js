@@ -26,8 +26,6 @@ export function matchLearnedPattern(link, findings) {
   const features = extractLinkFeatures(link, findings, SPELLING_MODEL);
   const margin = computeLogOdds(LINK_MODEL, features) - LINK_MODEL.threshold;
   if (margin <= 0) return null;
-
-  const params = { site: link.siteDomain };
-  if (margin < STRONG_PATTERN_MARGIN) return { params };
-  return { params, variant: 'strong', weight: STRONG_PATTERN_WEIGHT };
+  if (margin < STRONG_PATTERN_MARGIN) return { params: {} };
+  return { params: {}, variant: 'strong', weight: STRONG_PATTERN_WEIGHT };
 }

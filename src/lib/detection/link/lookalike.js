@@ -30,18 +30,20 @@ function getSkeleton(word) {
   return word.replace(IMITATION, (imitation) => LETTER_BY_IMITATION[imitation]);
 }
 
-// One edit to a word of five or more letters leaves its first two or its last two intact.
-function getAffixKeys(word) {
-  return [`${word.slice(0, 2)}-`, `-${word.slice(-2)}`];
+// Nearly every single edit leaves the first two or the last two letters of a word intact.
+function getAffixKeys(word, length) {
+  return [`${word.slice(0, 2)}-${length}`, `${length}-${word.slice(-2)}`];
 }
 
 function buildLookalikeIndex() {
   const bySkeleton = new Map();
   const byAffix = new Map();
   for (const brandWord of getBrandWords()) {
-    if (brandWord.word.length < MIN_WORD_LENGTH) continue;
-    bySkeleton.set(getSkeleton(brandWord.word), brandWord);
-    for (const key of getAffixKeys(brandWord.word)) {
+    const { word } = brandWord;
+    if (word.length < MIN_WORD_LENGTH) continue;
+    bySkeleton.set(getSkeleton(word), brandWord);
+    const candidateLengths = [word.length - 1, word.length, word.length + 1];
+    for (const key of candidateLengths.flatMap((length) => getAffixKeys(word, length))) {
       if (!byAffix.has(key)) byAffix.set(key, []);
       byAffix.get(key).push(brandWord);
     }
@@ -94,7 +96,7 @@ function findImitatedWord(candidate, name, link) {
   // The brand's real spelling is for the brand_mismatch rule to judge.
   if (twin) return link.siteName.includes(twin.word) ? null : twin;
 
-  for (const key of getAffixKeys(candidate)) {
+  for (const key of getAffixKeys(candidate, candidate.length)) {
     const brandWords = lookalikeIndex.byAffix.get(key) ?? [];
     const match = brandWords.find((brandWord) => isMisspelling(brandWord, candidate, name));
     if (match) return match;
