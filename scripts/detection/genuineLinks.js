@@ -27,7 +27,7 @@ function generateBusinessName(random) {
   return words.join(random() < 0.25 ? '-' : '');
 }
 
-/** Replaces the placeholders that genuineLinkParts.js describes. {a6} is 6 random letters. */
+/** Replaces the placeholders that genuineLinkParts.js describes. */
 export function fillTemplate(template, random) {
   return template
     .replaceAll('{uuid}', '{h8}-{h4}-{h4}-{h4}-{h12}')

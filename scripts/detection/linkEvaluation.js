@@ -29,7 +29,7 @@ function judgeRow({ group, source, url, link }) {
   };
 }
 
-/** Returns outcome counts for each link that training never reads: the test split and all everyday links. */
+/** Returns outcome counts for the test split and everyday links, which training leaves out. */
 export function evaluateLinks(dataDirectory) {
   return readLinkRows(dataDirectory)
     .filter(({ group, split }) => split === 'test' || group === 'everyday')

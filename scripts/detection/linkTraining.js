@@ -100,7 +100,7 @@ function fitLinkModel(examples) {
   );
 }
 
-/** Returns the log-odds above which rules and model together flag FALSE_ALARM_RATE of unseen sites. */
+/** Returns the log-odds at which rules and model flag FALSE_ALARM_RATE of unseen honest links. */
 function findThreshold(examples) {
   const scores = Array.from({ length: FOLD_COUNT }, (_, fold) => {
     const model = fitLinkModel(examples.filter((example) => example.fold !== fold));

@@ -1,4 +1,4 @@
-/** Returns a seeded generator of numbers in [0, 1): the Park-Miller sequence. `seed` is positive. */
+/** Returns a Park-Miller generator of numbers in [0, 1). `seed` is a positive integer. */
 export function createRandom(seed) {
   const modulus = 2 ** 31 - 1;
   let state = seed;

@@ -27,6 +27,8 @@ describe.each([
       'finance.test',
       'cloud-login.test',
       'goggle.test',
+      'qcloud.test',
+      'wallart.test',
       'apply.test',
       'phase.test',
       'mastercare.test',

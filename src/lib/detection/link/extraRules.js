@@ -12,7 +12,8 @@ const CMS_DIRECTORY = /\/(wp-(?:admin|includes|content))\/./;
 const MEDIA_FILE = /\.(?:pdf|jpe?g|png|gif|webp|svg|docx?|pptx?|xlsx?|csv|txt|ics|zip|mp[34])$/i;
 const INSTALLER_FILE = /\.(?:x?apk|mobileconfig)$/i;
 const SHORT_PATH = /^\/[A-Za-z\d]{5,10}\/?$/;
-const WORDS_THEN_NUMBER = /^\/(?:[A-Z\d]+|[a-z\d]+|[A-Z]?[a-z]{2,}(?:[A-Z][a-z]+)*[A-Z]*\d*)\/?$/;
+// One letter case, or capitalized words and then a number: /TABLE7, /WineList2.
+const READABLE_PATH = /^\/(?:[A-Z\d]+|[a-z\d]+|[A-Z]?[a-z]{2,}(?:[A-Z][a-z]+)*[A-Z]*\d*)\/?$/;
 
 function hasBrandFinding(findings) {
   return findings.some(({ params }) => params.brand !== undefined);
@@ -63,6 +64,6 @@ export function matchManyDigits({ siteName, host, isPunycode, isUserContent }) {
 }
 
 export function matchRandomPath({ path, isKnownSite }) {
-  const isRandomCode = SHORT_PATH.test(path) && !WORDS_THEN_NUMBER.test(path);
+  const isRandomCode = SHORT_PATH.test(path) && !READABLE_PATH.test(path);
   return isRandomCode && !isKnownSite ? { params: {} } : null;
 }

@@ -35,6 +35,7 @@ const GROUP = {
   pathHyphens: 26,
   lastSegment: 27,
 };
+const MAX_GROUP_COUNT = 32;
 
 const SITE_CLASS = { platform: 1, hosted: 2, suspiciousTld: 3, com: 4, country: 5, generic: 6 };
 // random_name depends on the weights, so training would read its own output.
@@ -97,7 +98,7 @@ function combineBins(first, second) {
 
 // The second feature lets a trait weigh differently on, say, free hosting and a country domain.
 function addTrait(features, group, value, siteClass) {
-  features.push(hashInteger(group, value), hashInteger(group + 32 * siteClass, value));
+  features.push(hashInteger(group, value), hashInteger(group + MAX_GROUP_COUNT * siteClass, value));
 }
 
 function addHostFeatures(features, link, siteClass, spellingModel) {

@@ -19,8 +19,8 @@ const IMITATION = new RegExp(Object.keys(LETTER_BY_IMITATION).join('|'), 'g');
 // Real words and names that happen to be one edit away from a brand.
 const ORDINARY_WORDS = new Set(
   parseWords(`
-    allpay amazona amazone amazons barclay cloud costo factbook finance gcloud goggle googly
-    mining revolt skill spotty trustpay whatsup
+    allpay amazona amazone amazons barclay chasse citybank costo factbook goggle googly interest
+    mining revolt royalmall royalnail skill trustpay wallart
   `),
 );
 
@@ -79,7 +79,10 @@ function isMisspelling({ word, isAmbiguous }, candidate, name) {
   const edit = classifyEdit(word, candidate);
   if (edit === null || isFiller(candidate)) return false;
 
-  if (MOST_IMITATED_WORDS.has(word)) return word.length >= MIN_LENGTHS.mostImitated[edit];
+  // With another first letter, a name reads as a different word: "finance", not "binance".
+  if (MOST_IMITATED_WORDS.has(word) && candidate[0] === word[0]) {
+    return word.length >= MIN_LENGTHS.mostImitated[edit];
+  }
 
   // In "pncbank" only "pnc" tells one bank from another.
   const { length } = word.replace(GENERIC_AFFIX, '');

@@ -42,6 +42,7 @@ export const BASE_RULES = [
 ];
 
 // Traits that honest sites often share weigh 10 or less, so no two of them reach Suspicious.
+// `isLearned` marks the rules that read the trained weights, which training must not run.
 const EXTRA_RULES = [
   { code: 'lookalike_brand', weight: 35, match: matchLookalikeBrand },
   { code: 'false_ending', weight: 25, match: matchFalseEnding },

@@ -124,9 +124,9 @@ stan.store t.me taplink.cc taplink.ws telegram.me tr.ee wa.me znap.link
 `;
 
 const PAYMENT_AND_CAMPAIGN_PAGES = `
-buy.stripe.com buymeacoffee.com change.org chng.it donate.stripe.com donorbox.org givebutter.com
-gofund.me gofundme.com gumroad.com justgiving.com ko-fi.com monzo.me patreon.com paypal.me
-revolut.me square.link tikkie.me
+bunq.me buy.stripe.com buymeacoffee.com change.org chng.it donate.stripe.com donorbox.org
+givebutter.com gofund.me gofundme.com gumroad.com justgiving.com ko-fi.com monzo.me patreon.com
+paypal.me revolut.me square.link tikkie.me
 `;
 
 const STORAGE_BUCKETS = `

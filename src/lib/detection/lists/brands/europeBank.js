@@ -22,7 +22,7 @@ BNP Paribas | bnpparibas | BNP Paribas | bnpparibas.com bnpparibas.fr bnpparibas
   bnpparibas.de
 BoursoBank | boursobank boursorama | BoursoBank, Boursorama | boursobank.com boursorama.com
 BPER Banca | bper | BPER | bper.it
-bunq | bunq | bunq | bunq.com
+bunq | bunq | bunq | bunq.com bunq.me
 Caisse d'Épargne | caisse-epargne | Caisse d'Épargne, Caisse d'Epargne | caisse-epargne.fr
 Caixa Geral de Depósitos | caixadirecta cgd? | Caixadirecta, CGD | cgd.pt
 CaixaBank | caixabank lacaixa | CaixaBank | caixabank.es caixabank.com caixabank.cat lacaixa.es
