@@ -7,12 +7,22 @@ function maskLink({ input, normalizedUrl }, { removePrivateUrlParts }) {
   return { input: isMasked ? publicUrl : input, normalizedUrl: publicUrl, isMasked };
 }
 
-function maskText({ kind, input, payload }, { analyzeInput, maskSecrets }) {
+function maskText({ kind, input, links, payload }, { analyzeInput, maskSecrets }) {
   const maskedInput = maskSecrets(kind, input);
+  // Parsed again from the masked text, so that no field or URL can retain a secret.
+  const masked = analyzeInput({ kind, input: maskedInput }, i18n.t);
+
   return {
     input: maskedInput,
-    // Parsed again from the masked text, so that no field can retain a secret.
-    payload: payload && analyzeInput({ kind, input: maskedInput }, i18n.t).payload,
+    payload: payload && masked.payload,
+    // Each link keeps its verdict, which may rest on a part that masking removed.
+    links: links.map((link, index) => {
+      const maskedLink = masked.links[index];
+      return {
+        ...link,
+        url: maskedLink?.host === link.host ? maskedLink.url : `https://${link.host}`,
+      };
+    }),
     isMasked: maskedInput !== input,
   };
 }
@@ -21,13 +31,6 @@ function maskText({ kind, input, payload }, { analyzeInput, maskSecrets }) {
 export async function toHistoryRecord(result) {
   const detection = await loadDetection();
   const { serverLimit, ...storedFields } = result;
-
-  return {
-    ...storedFields,
-    ...(result.normalizedUrl ? maskLink(result, detection) : maskText(result, detection)),
-    links: result.links.map((link) => ({
-      ...link,
-      url: detection.removePrivateUrlParts(link.url),
-    })),
-  };
+  const maskFields = result.normalizedUrl ? maskLink : maskText;
+  return { ...storedFields, ...maskFields(result, detection) };
 }

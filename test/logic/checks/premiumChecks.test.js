@@ -184,6 +184,7 @@ test.each([
   ['qr', 'WIFI:T:WPA;S:Attic;P:marker77.com;;', 'marker77'],
   ['qr', 'otpauth://totp/Mail:ann?secret=MARKERAAAAAAAAAA&issuer=Mail', 'MARKER'],
   ['sms', 'Urgent: your PayPal code is 48291375, send me the code now', '48291375'],
+  ['sms', 'Your code is 48291375, or tap https://example.org/v/48291375', '48291375'],
   ['sms', 'Sign in at https://ann:marker77@example.org/a#marker77 today', 'marker77'],
 ])(
   'the secret in %s input %s reaches neither the server nor storage',
