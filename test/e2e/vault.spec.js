@@ -219,3 +219,22 @@ test.describe('a vault whose key is lost', () => {
     await expect(getHeading(page, 'Safe')).toBeVisible();
   });
 });
+
+test.describe('returning from an entry of a long list', () => {
+  test.beforeEach(async ({ page }) => {
+    await launchWithVault(page, createSampleEntries(1000));
+    await getVaultRows(page).first().hover();
+    await page.mouse.wheel(0, 3000);
+    await openEntry(page, /Account 38\D/);
+    await getButton(page, 'Back').click();
+    await expectText(page, 'Account 38');
+  });
+
+  test('keeps the scroll position', async ({ page }) => {
+    await expect(page.getByText('Account 38', { exact: true })).toBeInViewport();
+  });
+
+  test('mounts only the rows near the viewport', async ({ page }) => {
+    expect(await getVaultRows(page).count()).toBeLessThan(40);
+  });
+});

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
+import { FocusedList } from '@/components/passwords/FocusedList';
 import { PremiumButton } from '@/components/premium/PremiumButton';
 import { SPACING } from '@/theme/layout';
 
@@ -13,7 +13,7 @@ export function PasswordHistoryList({ history }) {
   const { t } = useTranslation('generator', { keyPrefix: 'history' });
 
   return (
-    <FlashList
+    <FocusedList
       contentContainerStyle={styles.content}
       data={history.entries}
       keyExtractor={(entry) => entry.id}
@@ -29,7 +29,6 @@ export function PasswordHistoryList({ history }) {
           </AppText>
         </View>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => <PasswordHistoryRow entry={item} history={history} />}
     />
   );

@@ -16,5 +16,5 @@ export function ActionRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.item },
-  action: { flexGrow: 1, maxWidth: '100%', minWidth: 100 },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
 import { getInputConcealment } from '@/components/passwords/concealment';
+import { FocusedList } from '@/components/passwords/FocusedList';
 import { SPACING } from '@/theme/layout';
 
 import { VaultRow } from './VaultRow';
@@ -39,7 +39,7 @@ export function VaultList({ vault }) {
   const { t } = useTranslation('vault');
 
   return (
-    <FlashList
+    <FocusedList
       contentContainerStyle={styles.content}
       data={vault.matchingEntries}
       keyboardShouldPersistTaps="handled"
@@ -53,8 +53,6 @@ export function VaultList({ vault }) {
         />
       }
       ListHeaderComponent={<SearchField vault={vault} />}
-      // The default would keep a newly added first row scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <VaultRow
           entry={item}
