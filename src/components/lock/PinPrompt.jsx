@@ -28,7 +28,6 @@ export function PinPrompt({
   errorMessage,
   lockoutSeconds = 0,
   pinLength,
-  onEdit,
   onSubmit,
   children,
 }) {
@@ -40,11 +39,6 @@ export function PinPrompt({
   const isLockedOut = lockoutSeconds > 0;
   useAnnouncement(title);
   useAnnouncement(errorMessage);
-
-  function editPin(nextPin) {
-    setPin(nextPin.slice(0, pinLength.max));
-    onEdit();
-  }
 
   async function submitPin() {
     setIsSubmitting(true);
@@ -90,8 +84,8 @@ export function PinPrompt({
         isCompact={isCompact}
         isDisabled={isLockedOut || isSubmitting}
         onConfirm={submitPin}
-        onDelete={() => editPin(pin.slice(0, -1))}
-        onDigit={(digit) => editPin(pin + digit)}
+        onDelete={() => setPin((digits) => digits.slice(0, -1))}
+        onDigit={(digit) => setPin((digits) => (digits + digit).slice(0, pinLength.max))}
       />
       {children}
     </View>

@@ -27,6 +27,7 @@ export function useCurrentPinPrompt(verifyPin) {
 
   async function submitPin(pin) {
     const remainingCount = countAttemptsBeforeLockout(settings) - 1;
+    setErrorMessage(null);
     try {
       const isCorrect = await verifyPin(pin);
       if (!isCorrect && remainingCount > 0) {
@@ -41,7 +42,6 @@ export function useCurrentPinPrompt(verifyPin) {
     errorMessage: isLockedOut ? t('errors.lockedOut') : errorMessage,
     lockoutSeconds,
     pinLength: PIN_LENGTH,
-    onEdit: () => setErrorMessage(null),
     onSubmit: submitPin,
   };
 }

@@ -20,6 +20,7 @@ export function useNewPinPrompt(onSaved) {
   }
 
   async function submitPin(pin) {
+    setErrorMessage(null);
     if (firstPin === null) setFirstPin(pin);
     else if (pin !== firstPin) restartWithError('errors.mismatch');
     else await savePin(pin).then(onSaved, () => restartWithError('errors.saveFailed'));
@@ -31,7 +32,6 @@ export function useNewPinPrompt(onSaved) {
     icon: 'key',
     pinLength: PIN_LENGTH,
     title: t(`newPin.${step}.title`),
-    onEdit: () => setErrorMessage(null),
     onSubmit: submitPin,
   };
 }
