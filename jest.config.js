@@ -23,18 +23,28 @@ function createNodeProject(name) {
   };
 }
 
+function createNativeProject(name, filePattern) {
+  return {
+    displayName: name,
+    preset: 'jest-expo',
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
+    testMatch: [`<rootDir>/test/${name}/**/${filePattern}`],
+    transform,
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      ...moduleNameMapper,
+    },
+  };
+}
+
 export default {
   testTimeout: 60_000,
   projects: [
     createNodeProject('logic'),
     createNodeProject('faults'),
+    createNativeProject('faults', '*.test.jsx'),
     createNodeProject('release'),
-    {
-      displayName: 'native',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/test/native/**/*.test.{js,jsx}'],
-      transform,
-      moduleNameMapper,
-    },
+    createNativeProject('native', '*.test.{js,jsx}'),
   ],
 };
