@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useTheme } from '@/hooks/useTheme';
 
 export default function RootLayout() {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
 
   function getScreenOptions({ route }) {
     const animation = route.name.startsWith('(modals)') ? 'slide_from_bottom' : 'default';

@@ -10,6 +10,6 @@ export default {
   scheme,
   userInterfaceStyle,
   platforms: ['web', 'ios', 'android'],
-  web: { output: 'single', favicon: '../assets/images/icon.png' },
+  web: { output: 'single' },
   plugins: [['expo-router', { sitemap: false }]],
 };

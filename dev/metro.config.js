@@ -1,7 +1,8 @@
-import { getDefaultConfig } from 'expo/metro-config.js';
 import path from 'node:path';
 
-const config = getDefaultConfig(import.meta.dirname);
+import { createMetroConfig } from '../metro.shared.js';
+
+const config = createMetroConfig(import.meta.dirname);
 
 // The app's source is outside this project root.
 config.watchFolders = [path.dirname(import.meta.dirname)];

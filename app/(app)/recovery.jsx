@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { FadeIn } from '@/components/common/FadeIn';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScenarioCard } from '@/components/recovery/ScenarioCard';
@@ -22,8 +23,10 @@ export default function RecoveryRoute() {
         {t('heading')}
       </AppText>
       <AppText color="textSecondary">{t('introduction')}</AppText>
-      {SCENARIOS.map((scenario) => (
-        <ScenarioCard key={scenario.name} {...scenario} />
+      {SCENARIOS.map((scenario, index) => (
+        <FadeIn index={index} key={scenario.name}>
+          <ScenarioCard {...scenario} />
+        </FadeIn>
       ))}
       <Notice icon="phone-off" message={t('followUp.message')} title={t('followUp.title')} />
     </Screen>

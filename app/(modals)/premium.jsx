@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { FadeIn } from '@/components/common/FadeIn';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { BenefitList } from '@/components/premium/BenefitList';
@@ -16,8 +17,16 @@ export default function PremiumRoute() {
       <AppText role="heading" variant="heading">
         {t('headline')}
       </AppText>
-      <BenefitList dailyLimits={premium.dailyLimits} />
-      <Notice icon="upload-cloud" message={t('disclosure.message')} title={t('disclosure.title')} />
+      <FadeIn>
+        <BenefitList dailyLimits={premium.dailyLimits} />
+      </FadeIn>
+      <FadeIn index={1}>
+        <Notice
+          icon="upload-cloud"
+          message={t('disclosure.message')}
+          title={t('disclosure.title')}
+        />
+      </FadeIn>
       <PurchasePanel premium={premium} />
       <AppText color="textTertiary" variant="caption">
         {t('accuracyNotice')}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FadeIn } from '@/components/common/FadeIn';
 import { Notice } from '@/components/common/Notice';
 import { OfflineNotice } from '@/components/common/OfflineNotice';
 import { Screen } from '@/components/common/Screen';
@@ -12,6 +11,7 @@ import { RecoveryLink } from '@/components/recovery/RecoveryLink';
 import { ROUTES } from '@/constants/routes';
 import { useHome } from '@/features/home/hooks/useHome';
 
+// Home does not fade in, which keeps the animation library off the launch path.
 export default function HomeRoute() {
   const { t } = useTranslation('home');
   const { allowance, tip } = useHome();
@@ -26,18 +26,10 @@ export default function HomeRoute() {
       title={t('common:appName')}
     >
       <OfflineNotice />
-      <FadeIn>
-        <AllowanceCard allowance={allowance} />
-      </FadeIn>
-      <FadeIn index={1}>
-        <ToolGrid />
-      </FadeIn>
-      <FadeIn index={2}>
-        <RecoveryLink />
-      </FadeIn>
-      <FadeIn index={3}>
-        <Notice icon="shield" message={tip} title={t('tipTitle')} tone="green" />
-      </FadeIn>
+      <AllowanceCard allowance={allowance} />
+      <ToolGrid />
+      <RecoveryLink />
+      <Notice icon="shield" message={tip} title={t('tipTitle')} tone="green" />
     </Screen>
   );
 }
