@@ -38,6 +38,17 @@ test('"Check this link" opens the result for that link', async ({ page }) => {
   await expect(getButton(page, 'Open anyway')).toBeVisible();
 });
 
+test('a long list of links starts with the five riskiest', async ({ page }) => {
+  const safeLinks = [1, 2, 3, 4, 5, 6].map((index) => `https://example.org/${index}`);
+  await runCheck(page, 'SMS Check', `${safeLinks.join(' ')} https://paypal.example.net/a`);
+  await expect(getButton(page, 'Check this link')).toHaveCount(5);
+  await expect(getText(page, 'https://paypal.example.net/a', { exact: true })).toBeVisible();
+
+  await getButton(page, 'Show all 7 links').click();
+
+  await expect(getButton(page, 'Check this link')).toHaveCount(7);
+});
+
 test('a message result has no open button', async ({ page }) => {
   await runCheck(page, 'SMS Check', PARCEL_SCAM);
 

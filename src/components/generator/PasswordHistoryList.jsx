@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
-import { FocusedList } from '@/components/passwords/FocusedList';
+import { FocusedList } from '@/components/common/FocusedList';
 import { PremiumButton } from '@/components/premium/PremiumButton';
 import { SPACING } from '@/theme/layout';
 

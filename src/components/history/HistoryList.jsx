@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FocusedList } from '@/components/common/FocusedList';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
 import { OptionPills } from '@/components/common/OptionPills';
 import { PremiumButton } from '@/components/premium/PremiumButton';
@@ -34,7 +34,7 @@ export function HistoryList({ history }) {
   const { t } = useTranslation('history');
 
   return (
-    <FlashList
+    <FocusedList
       contentContainerStyle={styles.content}
       data={history.records}
       keyExtractor={(record) => record.id}
@@ -52,8 +52,6 @@ export function HistoryList({ history }) {
         </AppText>
       }
       ListHeaderComponent={<ListHeader history={history} />}
-      // The default would keep a newly added first row scrolled out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <HistoryRow onDelete={history.deleteRecord} onOpen={history.openRecord} record={item} />
       )}

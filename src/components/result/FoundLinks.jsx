@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AllowanceNotice } from '@/components/checks/AllowanceNotice';
@@ -8,13 +9,18 @@ import { Pill } from '@/components/common/Pill';
 import { Section } from '@/components/common/Section';
 import { VERDICT_STYLES } from '@/theme/verdicts';
 
+const INITIAL_LINK_COUNT = 5;
+
 export function FoundLinks({ links, allowance, isMessageFlagged, onCheckLink }) {
   const { t } = useTranslation('result');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const linksByRisk = [...links].sort((first, second) => second.score - first.score);
+  const shownLinks = isExpanded ? linksByRisk : linksByRisk.slice(0, INITIAL_LINK_COUNT);
 
   return (
     <Section title={t('links.title', { count: links.length })}>
       <AllowanceNotice allowance={allowance} />
-      {links.map(({ url, host, verdict }, index) => (
+      {shownLinks.map(({ url, host, verdict }, index) => (
         <Card key={index}>
           <Pill label={t(`common:verdicts.${verdict}`)} {...VERDICT_STYLES[verdict]} />
           <AppText variant="mono">{host}</AppText>
@@ -37,6 +43,15 @@ export function FoundLinks({ links, allowance, isMessageFlagged, onCheckLink }) 
           />
         </Card>
       ))}
+      {shownLinks.length < links.length && (
+        <Button
+          icon="chevron-down"
+          isSmall
+          label={t('links.showAll', { count: links.length })}
+          onPress={() => setIsExpanded(true)}
+          variant="quiet"
+        />
+      )}
     </Section>
   );
 }

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
 import { getInputConcealment } from '@/components/passwords/concealment';
-import { FocusedList } from '@/components/passwords/FocusedList';
+import { FocusedList } from '@/components/common/FocusedList';
 import { SPACING } from '@/theme/layout';
 
 import { VaultRow } from './VaultRow';
