@@ -85,6 +85,14 @@ describe('after unlocking', () => {
     expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   });
 
+  test('an open dialog has its own cover in the background', async () => {
+    await pressControl('tab', 'Settings');
+    await pressButton(/^Delete all local data/);
+    await setAppState(services, 'background');
+
+    expect(screen.getAllByTestId('privacy-cover')).toHaveLength(2);
+  });
+
   test('a short absence returns to the same screen, uncovered', async () => {
     await pressControl('tab', 'Settings');
     await leaveAndReturn(services, 59_000);

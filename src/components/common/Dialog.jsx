@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PrivacyCover } from '@/components/lock/PrivacyCover';
 import { useTheme } from '@/hooks/useTheme';
 import { RADIUS, SPACING } from '@/theme/layout';
 
@@ -79,6 +80,7 @@ export function Dialog({
           </FadeIn>
         </ScrollView>
       </KeyboardAvoidingView>
+      <PrivacyCover />
     </Modal>
   );
 }

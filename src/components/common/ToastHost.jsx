@@ -51,5 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     flexDirection: 'row',
     maxWidth: '90%',
+    // A toast must not take a tap meant for the control beneath it.
+    pointerEvents: 'none',
   },
 });

@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
 import { ROUTES } from '@/constants/routes';
@@ -8,28 +8,32 @@ import { createChecksStore } from '../checks.store';
 
 /**
  * Returns `startCheck({ kind, input })`, which runs a check and opens its result. It resolves to
- * the outcome of `runCheck`, or to `{}` if this screen already has a check under way.
+ * the outcome of `runCheck`, or to `{}` if a check is under way or the screen is not in front.
  */
 export function useStartCheck() {
   const checksStore = useInstance(createChecksStore);
-  const navigation = useNavigation();
-  // Stays set until the screen regains focus, so a double tap or a repeated scan counts once.
-  const isCheckingRef = useRef(false);
+  // False from a check until focus returns, so a double tap or a repeated scan counts once.
+  const canStartRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      isCheckingRef.current = false;
+      canStartRef.current = true;
+      return () => {
+        canStartRef.current = false;
+      };
     }, []),
   );
 
   return async function startCheck(request) {
-    if (isCheckingRef.current || !navigation.isFocused()) return {};
-    isCheckingRef.current = true;
+    if (!canStartRef.current) return {};
+    canStartRef.current = false;
 
     const outcome = await checksStore.getState().runCheck(request);
-    if (outcome.resultId)
+    if (outcome.resultId) {
       router.push({ pathname: ROUTES.result, params: { id: outcome.resultId } });
-    else isCheckingRef.current = false;
+    } else {
+      canStartRef.current = true;
+    }
     return outcome;
   };
 }
