@@ -3,7 +3,7 @@ import { createHash, getRandomValues, randomUUID } from 'node:crypto';
 import { createUnavailableBilling } from '@/services/billing';
 
 /** An in-memory AsyncStorage or keystore. `items` exposes its contents. */
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const items = new Map();
   return {
     items,
