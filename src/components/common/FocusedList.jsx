@@ -2,12 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 
+// About one row beyond each edge. Every further row delays the first frame of the list.
+const DRAW_DISTANCE = 100;
+
 function MountedList({ getInitialIndex, onIndexChange, ...listProps }) {
   const listRef = useRef(null);
   const [initialIndex] = useState(getInitialIndex);
 
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       // Index 0 would scroll past the list's header.
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       // The default would keep a newly added first row scrolled out of view.
