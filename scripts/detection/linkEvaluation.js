@@ -10,7 +10,7 @@ const TITLE_BY_GROUP = {
   everyday: 'Everyday links',
 };
 
-function judgeRow({ group, source, url, link }) {
+function evaluateRow({ group, source, url, link }) {
   const isRefused = link === null || validateInput('url', url).error !== undefined;
   const [verdict, baseVerdict] = isRefused
     ? ['safe', 'safe']
@@ -33,5 +33,5 @@ function judgeRow({ group, source, url, link }) {
 export function evaluateLinks(dataDirectory) {
   return readLinkRows(dataDirectory)
     .filter(({ group, split }) => split === 'test' || group === 'everyday')
-    .map(judgeRow);
+    .map(evaluateRow);
 }

@@ -7,7 +7,7 @@ const MASK = '••••••';
 // The value runs to the next Wi-Fi key, since some generators do not escape a semicolon.
 const WIFI_PASSWORD = /((?:WIFI:|;)\s*P:)((?:\\[^]|(?!;\s*(?:[TSHEAIRK]|PH2):|;{1,2}\s*$)[^])+)/gi;
 const AUTHENTICATOR_SECRET = /([?&;](?:secret|data)=)([^&\n]+)/gi;
-const LINK_SECRET = /([?&](?:code|otp|passcode|password|pin|pwd|secret|token)=)([^&]+)/gi;
+const LINK_SECRET = /([?&](?:[\w-]{0,20}(?:code|otp|password|secret|token)|pin|pwd)=)([^&]+)/gi;
 const PATH_OR_QUERY_VALUE = /(?<=[/=])[a-z\d-]+/gi;
 const NUMERIC_CODE = /^\d{4,8}$/;
 const USERINFO = /^[^/?#\\]*@/;

@@ -136,3 +136,17 @@ describe('evidence', () => {
     expect(message).toMatch(/äpfel\.example\.org.*xn--pfel-koa\.example\.org/);
   });
 });
+
+test.each([
+  'https://netflix.app.link/k7P2qx',
+  'https://quillbrook.onelink.me/k7P2/qx9',
+  'https://quillbrook.page.link/k7P2qx',
+  'https://share.google/k7P2qx',
+  'https://trk.klclick.com/ls/click?upn=k7P2qx',
+])('the open redirector %s counts only as a shortener', (input) => {
+  expect(checkUrl(input).reasons.map(({ code }) => code)).toEqual(['shortener']);
+});
+
+test('an owned subdomain of a shortener is not a shortener', () => {
+  expect(checkUrl('https://maps.app.goo.gl/k7P2qx').reasons).toEqual([]);
+});

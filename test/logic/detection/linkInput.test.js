@@ -64,6 +64,7 @@ describe('final host', () => {
     ['https://www.youtube.com/@garden.club', 'www.youtube.com'],
     ['https://paypal.com@example.net/', 'example.net'],
     ['paypal.com@example.net', 'example.net'],
+    ['hsbc.co.uk@example.net', 'example.net'],
     ['https://example.net\\@paypal.com/', 'example.net'],
     ['https://example.net#@paypal.com', 'example.net'],
     ['https://%65xample.net:8443/', 'example.net'],
@@ -104,7 +105,12 @@ describe('refused input', () => {
     ['https://example.org/ https://example.net/', 'multiple_links'],
     ['https://example.org\nhttps://example.net', 'multiple_links'],
     ['ada.lovelace@example.org', 'email_address'],
-    ['java\nscript:alert(1)', 'invalid_host'],
+    ['ada.li@example.org', 'email_address'],
+    ['example.org/a example.net/b', 'multiple_links'],
+    ['example.org\nexample.net', 'multiple_links'],
+    ['example.org\nThanks', 'multiple_lines'],
+    ['https://example.org/a\nSent from my phone', 'multiple_lines'],
+    ['java\nscript:alert(1)', 'multiple_lines'],
   ])('%j is refused as %s', (input, expectedCode) => {
     expect(checkUrl(input).error.code).toBe(expectedCode);
   });

@@ -22,6 +22,7 @@ describe('known wrappers', () => {
     ['Barracuda', `https://linkprotect.cudasvc.com/url?a=${ENCODED}&c=E`],
     ['Cisco', `https://secure-web.cisco.com/1AbC/${ENCODED}`],
     ['Google', `https://www.google.co.uk/url?q=library+renewals&url=${ENCODED}`],
+    ['Google Translate', `https://translate.google.com/translate?sl=auto&u=${ENCODED}`],
     ['Bing', `https://www.bing.com/ck/a?!&&u=a1${Buffer.from(DESTINATION).toString('base64url')}`],
     ['YouTube', `https://www.youtube.com/redirect?q=${ENCODED}`],
     ['Facebook', `https://l.facebook.com/l.php?u=${ENCODED}&h=AT0`],

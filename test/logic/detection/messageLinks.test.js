@@ -109,3 +109,16 @@ test('includes the reasons of the worst link only', () => {
   expect(codes).toContain('ip_host');
   expect(codes).not.toContain('shortener');
 });
+
+test.each([',', ';', '|'])('finds a bare link that follows another after %j', (separator) => {
+  const result = checkMessage(`See example.org/a${separator}example.net/b`);
+  expect(getHosts(result)).toEqual(['example.org', 'example.net']);
+});
+
+test.each([
+  ['Your parcel: royalmail.delivery', ['royalmail.delivery']],
+  ['Track: usps.parcels.help', ['usps.parcels.help']],
+  ['watching netflix.so good', []],
+])('a brand before an everyday ending in %j gives the hosts %j', (text, expectedHosts) => {
+  expect(getHosts(checkMessage(text))).toEqual(expectedHosts);
+});

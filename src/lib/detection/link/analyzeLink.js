@@ -1,3 +1,4 @@
+import { createFinding, describeBrand } from '../finding.js';
 import { parseLink } from './parseLink.js';
 import { selectRules } from './rules.js';
 
@@ -5,14 +6,11 @@ import { selectRules } from './rules.js';
 export function applyRules(rules, link) {
   const findings = [];
   let organization = null;
-  for (const { code, weight, match } of rules) {
-    const evidence = match(link, findings);
+  for (const rule of rules) {
+    const evidence = rule.match(link, findings);
     if (evidence === null) continue;
-
-    const { params, variant, brand } = evidence;
-    const messageKey = variant ? `linkReasons:${code}_${variant}` : `linkReasons:${code}`;
-    findings.push({ code, weight: evidence.weight ?? weight, messageKey, params });
-    if (brand) organization ??= { name: brand.name, domain: brand.domains[0] };
+    findings.push(createFinding('linkReasons', rule, evidence));
+    if (evidence.brand) organization ??= describeBrand(evidence.brand);
   }
   return { link, findings, organization };
 }

@@ -1,6 +1,6 @@
 import { SUSPICIOUS_TLDS } from '../lists/suspiciousTlds.js';
 import { MOST_IMITATED_WORDS, findBrandOccurrences } from './brandIndex.js';
-import { hasLureWord, isFiller, listLureWords, splitWords } from './hostWords.js';
+import { hasLureWord, hasOnlyStopWords, listLureWords, splitWords } from './hostWords.js';
 
 // Shorter brand words start or end other words by chance.
 const MIN_AFFIX_LENGTH = 6;
@@ -10,7 +10,7 @@ const DOMAIN_ENDING = /^[.-](?:com|gov|co[.-](?:uk|jp))(?:[.-]|$)/;
 function countBoundaries({ before, after }) {
   const leadingLetters = /[a-z]*$/.exec(before)[0];
   const trailingLetters = /^[a-z]*/.exec(after)[0];
-  return Number(isFiller(leadingLetters)) + Number(isFiller(trailingLetters));
+  return Number(hasOnlyStopWords(leadingLetters)) + Number(hasOnlyStopWords(trailingLetters));
 }
 
 /** Returns the rest of the label that holds the brand word. */
@@ -29,7 +29,7 @@ function countLureWords(occurrence) {
 function isAmbiguousWordClaim(occurrence, link) {
   if (countLureWords(occurrence) >= 2) return true;
   const labelContext = getLabelContext(occurrence);
-  if (!splitWords(labelContext).every(isFiller)) return false;
+  if (!splitWords(labelContext).every(hasOnlyStopWords)) return false;
   if (hasLureWord(labelContext)) return true;
   if (link.isKnownSite) return false;
 
@@ -49,8 +49,9 @@ function isBrandClaim(occurrence, link) {
 
   // A known site may name a subdomain after a customer or a subject.
   if (link.isKnownSite) return false;
-  const isCheapHost = SUSPICIOUS_TLDS.has(link.topLevelDomain) || link.hostingDomain !== null;
-  return boundaryCount === 2 || isCheapHost;
+  const isLowReputationHost =
+    SUSPICIOUS_TLDS.has(link.topLevelDomain) || link.hostingDomain !== null;
+  return boundaryCount === 2 || isLowReputationHost;
 }
 
 /** Returns the brand whose name is a part of the host of a site that it does not own, or null. */

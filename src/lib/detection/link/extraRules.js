@@ -1,5 +1,5 @@
 import { createBrandEvidence, findBrandInPath } from './brandMatch.js';
-import { ALARM_WORDS, listLureWords } from './hostWords.js';
+import { HIGH_RISK_WORDS, listLureWords } from './hostWords.js';
 import { findLookalikeBrand } from './lookalike.js';
 
 const DOMAIN_ENDING_IN_NAME = /\b(?:com|gov|co[.-](?:uk|jp)|ne[.-]jp)(?=[.-])|-gov$/;
@@ -7,7 +7,7 @@ const DOMAIN_ENDING_IN_NAME = /\b(?:com|gov|co[.-](?:uk|jp)|ne[.-]jp)(?=[.-])|-g
 const MAX_VISIBLE_PATH_LENGTH = 200;
 const MANY_DIGITS = /^(?:\D*\d){5}/;
 const MIN_LURE_WORD_COUNT = 2;
-const ALARM_WORDS_WEIGHT = 25;
+const HIGH_RISK_WORDS_WEIGHT = 25;
 const CMS_DIRECTORY = /\/(wp-(?:admin|includes|content))\/./;
 const MEDIA_FILE = /\.(?:pdf|jpe?g|png|gif|webp|svg|docx?|pptx?|xlsx?|csv|txt|ics|zip|mp[34])$/i;
 const INSTALLER_FILE = /\.(?:x?apk|mobileconfig)$/i;
@@ -53,8 +53,8 @@ export function matchLureWords({ siteLabel, isKnownSite }) {
   const words = isKnownSite ? [] : listLureWords(siteLabel);
   if (words.length < MIN_LURE_WORD_COUNT) return null;
   const params = { firstWord: words[0], secondWord: words[1] };
-  const hasAlarmWord = words.some((word) => ALARM_WORDS.includes(word));
-  return hasAlarmWord ? { params, weight: ALARM_WORDS_WEIGHT } : { params };
+  const hasHighRiskWord = words.some((word) => HIGH_RISK_WORDS.includes(word));
+  return hasHighRiskWord ? { params, weight: HIGH_RISK_WORDS_WEIGHT } : { params };
 }
 
 export function matchManyDigits({ siteName, host, isPunycode, isUserContent }) {

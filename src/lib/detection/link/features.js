@@ -25,7 +25,7 @@ const GROUP = {
   pathNgram: 16,
   pathWord: 17,
   segmentShape: 18,
-  pathOutline: 19,
+  firstSegmentShape: 19,
   pathRandomness: 20,
   extension: 21,
   queryWord: 22,
@@ -142,11 +142,11 @@ function addPathFeatures(features, link, siteClass, spellingModel) {
   const lowerCasePath = path.toLowerCase();
   const segments = path.split('/');
   const depth = Math.min(segments.length, 3);
-  const outline = combineBins(getShape(segments[0]), getLengthBin(segments[0]));
+  const firstSegmentShape = combineBins(getShape(segments[0]), getLengthBin(segments[0]));
   const extension = /\.[a-z]{2,4}$/.exec(lowerCasePath)?.[0];
 
   features.push(
-    hashInteger(GROUP.pathOutline, combineBins(outline, depth)),
+    hashInteger(GROUP.firstSegmentShape, combineBins(firstSegmentShape, depth)),
     hashInteger(GROUP.pathHyphens, getLengthBin(path.match(/[-_]/g) ?? [])),
     hashText(GROUP.lastSegment, segments[segments.length - 1]),
     hashInteger(GROUP.pathRandomness, getRandomnessBin(segments[0].toLowerCase(), spellingModel)),

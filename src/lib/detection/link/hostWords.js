@@ -1,14 +1,14 @@
 import { parseWords } from '../lists/table.js';
 
 // Words for a problem to fix or a windfall to collect, which honest site names seldom hold.
-export const ALARM_WORDS = parseWords(`
+export const HIGH_RISK_WORDS = parseWords(`
   airdrop confirm locked redeliver redelivery reschedule suspended unauthorised unauthorized unpaid
   validate verification verify
 `);
 
 // Words that scam hosts add to a brand to suggest an account, a payment or a delivery.
 const LURE_WORDS = [
-  ...ALARM_WORDS,
+  ...HIGH_RISK_WORDS,
   ...parseWords(`
     account accounts activate alert alerts auth authenticate billing cancel claim claims customer
     customs delivery findmy fraud giftcard helpdesk id invoice locate login logins logon official
@@ -29,10 +29,10 @@ function sortLongestFirst(words) {
   return [...words].sort((first, second) => second.length - first.length);
 }
 
-const FILLER_WORD = sortLongestFirst([...LURE_WORDS, ...NEUTRAL_WORDS]).join('|');
-const FILLER = new RegExp(`^(?:${FILLER_WORD}){0,3}$`);
-const LEADING_FILLER = new RegExp(`^(?:${FILLER_WORD})`);
-const TRAILING_FILLER = new RegExp(`(?:${FILLER_WORD}){1,2}$`);
+const STOP_WORD = sortLongestFirst([...LURE_WORDS, ...NEUTRAL_WORDS]).join('|');
+const ONLY_STOP_WORDS = new RegExp(`^(?:${STOP_WORD}){0,3}$`);
+const LEADING_STOP_WORD = new RegExp(`^(?:${STOP_WORD})`);
+const TRAILING_STOP_WORDS = new RegExp(`(?:${STOP_WORD}){1,2}$`);
 // Short lure words occur by chance inside other words, so they must stand alone.
 const LURE_WORD = new RegExp(
   sortLongestFirst(LURE_WORDS)
@@ -42,14 +42,14 @@ const LURE_WORD = new RegExp(
 );
 
 /** Returns whether `letters` is empty or consists of lure words and neutral words. */
-export function isFiller(letters) {
-  return FILLER.test(letters);
+export function hasOnlyStopWords(letters) {
+  return ONLY_STOP_WORDS.test(letters);
 }
 
-/** Returns `part` with and without its filler: "mypaypa1login", "mypaypa1" and "paypa1". */
+/** Returns `part` with and without its stop words: "mypaypa1login", "mypaypa1" and "paypa1". */
 export function listStems(part) {
-  const head = part.replace(TRAILING_FILLER, '');
-  return new Set([part, head, head.replace(LEADING_FILLER, '')]);
+  const prefix = part.replace(TRAILING_STOP_WORDS, '');
+  return new Set([part, prefix, prefix.replace(LEADING_STOP_WORD, '')]);
 }
 
 export function splitWords(text) {

@@ -49,12 +49,14 @@ export function createLinkRecord(urlParts, wrapperNames) {
   const siteLabel = siteName.slice(siteName.lastIndexOf('.') + 1);
 
   const hasRestrictedSuffix = RESTRICTED_SUFFIX.test(registrySuffix);
-  const isShortener = parentDomains.some((parent) => SHORTENER_DOMAINS.has(parent));
   const isCustomerSite =
     hostingDomain !== null || (isPrivate === true && siteName !== '' && !hasRestrictedSuffix);
   const isUserContent =
     isCustomerSite || parentDomains.some((parent) => USER_CONTENT_HOSTS.has(parent));
   const siteOwner = isIp || isCustomerSite ? null : findOwner(host);
+  // An owned subdomain of a shortener, such as maps.app.goo.gl, leads only to its owner.
+  const isShortener =
+    siteOwner === null && parentDomains.some((parent) => SHORTENER_DOMAINS.has(parent));
 
   return {
     url,

@@ -1,7 +1,7 @@
 import { parseWords } from '../lists/table.js';
 import { foldLookalikes } from '../message/normalizeText.js';
 import { MOST_IMITATED_WORDS, getBrandWords } from './brandIndex.js';
-import { hasLureWord, isFiller, listStems } from './hostWords.js';
+import { hasLureWord, hasOnlyStopWords, listStems } from './hostWords.js';
 
 const MIN_WORD_LENGTH = 4;
 // By kind of edit. Below these lengths, honest names lie one such edit away from a brand word.
@@ -77,7 +77,7 @@ function classifyEdit(word, candidate) {
 
 function isMisspelling({ word, isAmbiguous }, candidate, name) {
   const edit = classifyEdit(word, candidate);
-  if (edit === null || isFiller(candidate)) return false;
+  if (edit === null || hasOnlyStopWords(candidate)) return false;
 
   // With another first letter, a name reads as a different word: "finance", not "binance".
   if (MOST_IMITATED_WORDS.has(word) && candidate[0] === word[0]) {
@@ -95,9 +95,9 @@ function findImitatedWord(candidate, name, link) {
   if (candidate.length < MIN_WORD_LENGTH || ORDINARY_WORDS.has(candidate)) return null;
   lookalikeIndex ??= buildLookalikeIndex();
 
-  const twin = lookalikeIndex.bySkeleton.get(getSkeleton(candidate));
+  const homoglyphMatch = lookalikeIndex.bySkeleton.get(getSkeleton(candidate));
   // The brand's real spelling is for the brand_mismatch rule to judge.
-  if (twin) return link.siteName.includes(twin.word) ? null : twin;
+  if (homoglyphMatch) return link.siteName.includes(homoglyphMatch.word) ? null : homoglyphMatch;
 
   for (const key of getAffixKeys(candidate, candidate.length)) {
     const brandWords = lookalikeIndex.byAffix.get(key) ?? [];

@@ -18,11 +18,15 @@ const WEB_SCHEME = /^(?:(https?)(?::[/\\]*|;?\/\/) *)+/i;
 const OTHER_SCHEME = /^(?:[a-z][a-z\d+.-]{0,39}(?=:\/\/)|[a-z][a-z\d+-]{0,39}(?=:\S))/i;
 const WORD_WITH_PORT = /^(?!tel:|sms:)[\w-]+:\d{1,5}(?:\/|$)/i;
 // "paypal.com@example.net" is a disguised link, not an e-mail address.
-const EMAIL_ADDRESS = /^(?!www\.|[^@]*\.(?:com|net|org|gov|[a-z]{2})@)[\w.+-]+@[a-z][a-z\d.-]*$/i;
+const EMAIL_ADDRESS =
+  /^(?!www\.|[^@]*\.(?:com|net|org|gov|co)(?:\.[a-z]{2})?@)[\w.+-]+@[a-z][a-z\d.-]*$/i;
 const IPV6_LITERAL = /^\[[\da-f]*:[\da-f.]*:[\da-f:.]*\]/i;
-const SECOND_LINK = /\s(?:https?:\/\/|www\.)/i;
+// Without a scheme, only a path or a common ending tells a host from a file name.
+const SECOND_LINK =
+  /\s(?:https?:\/\/|www\.|(?:[a-z\d-]+\.)+(?:[a-z]{2,}\/|(?:com|net|org)(?!\S)))/i;
 const AUTHORITY_END = /[/\\?#]/;
 const INLINE_SPACE = /[^\S\r\n]/;
+const LINE_BREAK = /[\r\n]/;
 // The URL standard reads "12345" and "3.14" as IPv4 addresses.
 const NUMBER = /^\d+(?:\.\d+){0,2}(?::|$)/;
 
@@ -54,6 +58,13 @@ function findSchemelessError(text) {
   return null;
 }
 
+// The parser drops line breaks. That mends a wrapped path, but would join a host to the next line.
+function hasExtraLine(authority, pathAndQuery) {
+  return (
+    LINE_BREAK.test(authority) || (LINE_BREAK.test(pathAndQuery) && INLINE_SPACE.test(pathAndQuery))
+  );
+}
+
 /** Converts typed or pasted `input` to `{ urlText }` with an http(s) scheme, or `{ error }`. */
 export function normalizeInput(input) {
   const text = removeOuterDelimiters(input.replace(INVISIBLE_CHARACTERS, ''));
@@ -63,7 +74,7 @@ export function normalizeInput(input) {
 
   const remainder = schemeMatch ? text.slice(schemeMatch[0].length) : text.replace(/^:?\/\//, '');
   const pathIndex = remainder.search(AUTHORITY_END);
-  const pathOnward = pathIndex < 0 ? '' : remainder.slice(pathIndex);
+  const pathAndQuery = pathIndex < 0 ? '' : remainder.slice(pathIndex);
   const authority =
     pathIndex < 0
       ? trimEndCharacters(remainder, HOST_TRAILING_PUNCTUATION)
@@ -73,6 +84,7 @@ export function normalizeInput(input) {
   if (rawHost === '' || (!schemeMatch && NUMBER.test(rawHost))) return createErrorResult('no_host');
   if (INLINE_SPACE.test(schemeMatch ? rawHost : authority)) return createErrorResult('has_spaces');
   if (SECOND_LINK.test(remainder)) return createErrorResult('multiple_links');
+  if (hasExtraLine(authority, pathAndQuery)) return createErrorResult('multiple_lines');
   if (rawHost.length > MAX_RAW_HOST_LENGTH) return createErrorResult('invalid_host');
-  return { urlText: `${schemeMatch?.[1] ?? 'https'}://${authority}${pathOnward}` };
+  return { urlText: `${schemeMatch?.[1] ?? 'https'}://${authority}${pathAndQuery}` };
 }

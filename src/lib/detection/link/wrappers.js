@@ -1,15 +1,4 @@
-const PERCENT_ESCAPES = /(?:%[\da-f]{2})+/gi;
-
-function decodePercentEscapes(text) {
-  return text.replace(PERCENT_ESCAPES, (escapes) => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      // Invalid UTF-8 must not stop the rest of a destination from being judged.
-      return escapes;
-    }
-  });
-}
+import { decodePercentEscapes } from '../percentEscapes.js';
 
 function getQueryValues({ query }, names) {
   return query
@@ -82,6 +71,7 @@ const WRAPPERS = [
   ['Trend Micro', ['trendmicro.com'], /^\/wis\/clicktime\//, createQueryReader('url')],
   ['Google', [GOOGLE_SEARCH], /^\/url$/, createQueryReader('q', 'url')],
   ['Google', [GOOGLE_SEARCH], /^\/amp\//, readGoogleAmp],
+  ['Google Translate', [GOOGLE_SEARCH], /^\/(?:translate|website)$/, createQueryReader('u')],
   ['Google Ads', [GOOGLE_SEARCH, 'googleadservices.com'], /^(?:\/pagead)?\/aclk$/, createQueryReader('adurl')],
   ['Google Ads', ['doubleclick.net'], /^\/(?:aclk|pcs\/click)$/, createQueryReader('adurl')],
   ['YouTube', ['youtube.com'], /^\/redirect$/, createQueryReader('q')],

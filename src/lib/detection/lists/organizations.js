@@ -8,16 +8,9 @@ let brands;
 let brandsByDomain;
 let otherRowsByDomain;
 
-function parseHostWord(entry) {
+function parseMarkedEntry(entry, fieldName) {
   return {
-    word: entry.replace(AMBIGUITY_MARKER, ''),
-    isAmbiguous: entry.endsWith(AMBIGUITY_MARKER),
-  };
-}
-
-function parseMessageName(entry) {
-  return {
-    name: entry.replace(AMBIGUITY_MARKER, ''),
+    [fieldName]: entry.replace(AMBIGUITY_MARKER, ''),
     isAmbiguous: entry.endsWith(AMBIGUITY_MARKER),
   };
 }
@@ -28,8 +21,8 @@ function parseBrand(row, category) {
     name,
     category,
     domains: parseDomains(row),
-    hostWords: parseWords(hostWords).map(parseHostWord),
-    messageNames: parsePhrases(messageNames).map(parseMessageName),
+    hostWords: parseWords(hostWords).map((entry) => parseMarkedEntry(entry, 'word')),
+    messageNames: parsePhrases(messageNames).map((entry) => parseMarkedEntry(entry, 'name')),
   };
 }
 

@@ -78,49 +78,52 @@ zyns.com zzux.com
 `;
 
 const FORMS = `
-123formbuilder.com airtable.com alchemer.com app.smartsheet.com calendly.com campaign-archive.com
-cognitoforms.com conta.cc customervoice.microsoft.com eepurl.com emailmeform.com fillout.com
-form.asana.com form.run forms.app forms.clickup.com forms.cloud.microsoft forms.gle
-forms.microsoft.com forms.monday.com forms.office.com forms.yandex.com forms.yandex.ru
-forms.zoho.com forms.zohopublic.com forms.zohopublic.eu formsite.com formspree.io formstack.com
-hsforms.com involve.me jotform.com jotform.me jotformeu.com list-manage.com
-lp.constantcontactpages.com mailchi.mp paperform.co qualtrics.com questionpro.com research.net
-sibforms.com smartsurvey.co.uk survey.zoho.com survey.zohopublic.com surveygizmo.com surveyheart.com
-surveymonkey.co.uk surveymonkey.com surveysparrow.com survio.com tally.so typeform.com wufoo.com
-zfrmz.com
+123formbuilder.com airtable.com alchemer.com app.smartsheet.com as.me cal.com calendar.app.google
+calendly.com campaign-archive.com cognitoforms.com conta.cc customervoice.microsoft.com doodle.com
+eepurl.com emailmeform.com fillout.com form.asana.com form.run forms.app forms.clickup.com
+forms.cloud.microsoft forms.gle forms.microsoft.com forms.monday.com forms.office.com
+forms.yandex.com forms.yandex.ru forms.zoho.com forms.zohopublic.com forms.zohopublic.eu
+formsite.com formspree.io formstack.com hsforms.com involve.me jotform.com jotform.me jotformeu.com
+kmail-lists.com list-manage.com lp.constantcontactpages.com mailchi.mp menti.com paperform.co
+qualtrics.com questionpro.com research.net setmore.com shoutout.wix.com sibforms.com simplybook.it
+simplybook.me smartsurvey.co.uk survey.zoho.com survey.zohopublic.com surveygizmo.com
+surveyheart.com surveymonkey.co.uk surveymonkey.com surveysparrow.com survio.com tally.so
+typeform.com wufoo.com youcanbook.me zfrmz.com
 `;
 
 const DOCUMENTS = `
 acrobat.adobe.com anyflip.com atlassian.net bitbucket.org blog.naver.com calameo.com canva.com
 canva.link cdn.ampproject.org coda.io codepen.io datastudio.google.com doc.clickup.com docdroid.net
-docs.google.com docs.qq.com docsend.com documentcloud.adobe.com evernote.com express.adobe.com
-figma.com fliphtml5.com flipsnack.com freshdesk.com gamma.app github.com gitlab.com
-googleusercontent.com graph.org groups.google.com hackmd.io heyzine.com homepage.t-online.de
-indd.adobe.com issuu.com jsbin.com jsfiddle.net justpaste.it livejournal.com lookerstudio.google.com
-medium.com miro.com my.salesforce-sites.com my.site.com my.visme.co myshopify.com naver.me notion.so
-padlet.com pastebin.com powerappsportals.com prezi.com publuu.com quip.com rentry.co scribd.com
-script.google.com sharepoint.com sites.google.com sites.uol.com.br slideshare.net smore.com
-spark.adobe.com squarespace.com substack.com sway.cloud.microsoft sway.com sway.office.com
-telegra.ph teletype.in translate.goog trello.com tumblr.com view.genially.com zendesk.com
+docs.google.com docs.qq.com docs.zoom.us docsend.com documentcloud.adobe.com evernote.com
+express.adobe.com figma.com fliphtml5.com flipsnack.com freshdesk.com gamma.app github.com
+gitlab.com googleusercontent.com graph.org groups.google.com hackmd.io heyzine.com
+homepage.t-online.de indd.adobe.com issuu.com jsbin.com jsfiddle.net justpaste.it livejournal.com
+lookerstudio.google.com medium.com miro.com my.salesforce-sites.com my.site.com my.visme.co
+myshopify.com naver.me notion.so padlet.com pastebin.com powerappsportals.com prezi.com publuu.com
+quip.com rentry.co scribd.com script.google.com sharepoint.com sites.google.com sites.uol.com.br
+slideshare.net smore.com spark.adobe.com squarespace.com substack.com sway.cloud.microsoft sway.com
+sway.office.com telegra.ph teletype.in translate.goog trello.com tumblr.com view.genially.com
+writer.zoho.com zendesk.com
 `;
 
 const FILE_SHARES = `
-1drv.ms 4shared.com app.box.com archive.org catbox.moe cdn.discordapp.com cdn.jsdelivr.net
-cdn.shopify.com cloud.mail.ru db.tt disk.yandex.com disk.yandex.ru drive.google.com drive.proton.me
-drive.usercontent.google.com dropbox.com dropboxusercontent.com egnyte.com file.io filebin.net
-filemail.com files.fm filesusr.com fromsmash.com githack.com githubusercontent.com gofile.io ibb.co
-imgur.com media.discordapp.net mediafire.com mega.io mega.nz onedrive.live.com pan.baidu.com
-pcloud.link photos.app.goo.gl pixeldrain.com postimg.cc res.cloudinary.com sendspace.com
-sharefile.com sourceforge.net swisstransfer.com terabox.com transfernow.net ucarecdn.com unpkg.com
-usrfiles.com we.tl wetransfer.com workdrive.zohoexternal.com yadi.sk
+1drv.ms 4shared.com api.telegram.org app.box.com archive.org catbox.moe cdn.discordapp.com
+cdn.jsdelivr.net cdn.shopify.com cloud.mail.ru db.tt disk.yandex.com disk.yandex.ru drive.google.com
+drive.proton.me drive.usercontent.google.com dropbox.com dropboxusercontent.com egnyte.com file.io
+filebin.net filemail.com files.fm filesusr.com fromsmash.com githack.com githubusercontent.com
+gofile.io ibb.co imgur.com media.discordapp.net mediafire.com mega.io mega.nz onedrive.live.com
+pan.baidu.com pcloud.link photos.app.goo.gl pixeldrain.com postimg.cc res.cloudinary.com
+sendspace.com sharefile.com sourceforge.net swisstransfer.com terabox.com transfernow.net
+ucarecdn.com unpkg.com usrfiles.com we.tl wetransfer.com workdrive.zoho.com
+workdrive.zohoexternal.com yadi.sk
 `;
 
 const PROFILES_AND_CHAT_INVITES = `
 about.me allmylinks.com api.whatsapp.com beacons.ai bento.me bio.link bio.site campsite.bio
 chat.whatsapp.com direct.me discord.gg flow.page flowcode.com heylink.me hoo.be hopp.bio ig.me
-invite.viber.com lin.ee linkbio.co linkfly.to linkin.bio linko.page linkpop.com linkr.bio linktr.ee
-lit.link lnk.bio m.me many.link msha.ke mssg.me open.kakao.com signal.group signal.me solo.to
-stan.store t.me taplink.cc taplink.ws telegram.me tr.ee wa.me znap.link
+invite.viber.com laylo.com lin.ee linkbio.co linkfly.to linkin.bio linko.page linkpop.com linkr.bio
+linktr.ee lit.link lnk.bio m.me many.link msha.ke mssg.me open.kakao.com signal.group signal.me
+solo.to stan.store t.me taplink.cc taplink.ws teams.live.com telegram.me tr.ee wa.me znap.link
 `;
 
 const PAYMENT_AND_CAMPAIGN_PAGES = `

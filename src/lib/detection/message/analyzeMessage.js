@@ -1,4 +1,4 @@
-import { sumWeights } from '../verdict.js';
+import { createFinding, describeBrand } from '../finding.js';
 import { parseMessage } from './parseMessage.js';
 import { MESSAGE_RULES } from './rules.js';
 
@@ -11,32 +11,24 @@ export function applyMessageRules(rules, message) {
     const evidence = rule.match(message, findings);
     if (!evidence) continue;
     if (rule.isPretext) hasPretext = true;
-    const { params, variant, weight = rule.weight } = evidence;
-    const messageKey = `messageReasons:${rule.code}${variant ? `_${variant}` : ''}`;
-    findings.push({ code: rule.code, weight, messageKey, params });
+    findings.push(createFinding('messageReasons', rule, evidence));
   }
   return findings;
 }
 
-/** Returns the first of `links` with the highest score, or undefined. */
-function findWorstLink(links) {
-  const scores = links.map(({ findings }) => sumWeights(findings));
-  return links[scores.indexOf(Math.max(...scores))];
-}
-
-function findOrganization({ sender, mentions }, worstLink) {
+function findOrganization({ sender, mentions, worstLink }) {
   if (!sender && worstLink?.organization) return worstLink.organization;
   const brand = (sender ?? mentions[0])?.brand;
-  return brand ? { name: brand.name, domain: brand.domains[0] } : null;
+  return brand ? describeBrand(brand) : null;
 }
 
 /** Returns `{ findings, links, organization }`. `findings` end with those of the worst link. */
 export function analyzeMessage(text) {
   const message = parseMessage(text);
-  const worstLink = findWorstLink(message.links);
+  const linkFindings = message.worstLink?.findings ?? [];
   return {
-    findings: [...applyMessageRules(MESSAGE_RULES, message), ...(worstLink?.findings ?? [])],
+    findings: [...applyMessageRules(MESSAGE_RULES, message), ...linkFindings],
     links: message.links,
-    organization: findOrganization(message, worstLink),
+    organization: findOrganization(message),
   };
 }

@@ -1,3 +1,5 @@
+import { findBrandOccurrences } from '../link/brandIndex.js';
+import { hasOnlyStopWords } from '../link/hostWords.js';
 import { parseWords } from '../lists/table.js';
 
 // Top-level domains that are also words, names or abbreviations. People leave out the space after
@@ -41,11 +43,21 @@ function isHostLike(name) {
   );
 }
 
+/** Tells whether `labels` pair a brand with an official-sounding ending: "royalmail.delivery". */
+function isBrandedHost(labels) {
+  return (
+    hasOnlyStopWords(labels[labels.length - 1]) &&
+    findBrandOccurrences(labels[0]).some(
+      ({ brandWord, before, after }) => !brandWord.isAmbiguous && hasOnlyStopWords(before + after),
+    )
+  );
+}
+
 /**
  * Tells whether `address`, which has no scheme, was written as a link rather than as two
  * sentences or a file name. `precedingText` is the text just before it.
  */
-export function isMeantAsLink(address, precedingText) {
+export function isBareLink(address, precedingText) {
   const [host] = address.split(/[:/?#]/, 1);
   const labels = host.toLowerCase().split('.');
   if (labels.length < 2) return false;
@@ -60,5 +72,6 @@ export function isMeantAsLink(address, precedingText) {
     return false;
   if (/^[/?].|^:\d+\//.test(path) || LINK_INTRODUCTION.test(precedingText)) return true;
   if (FILE_EXTENSIONS.has(suffix) || SENTENCE_START.test(host)) return false;
+  if (isBrandedHost(labels) && host === host.toLowerCase()) return true;
   return /^(?:co|com|gov|org|net|ac|edu|nic)$/.test(name) ? labels.length > 2 : isHostLike(name);
 }

@@ -2,7 +2,7 @@ import { compilePhrases } from './phrases.js';
 
 export const LOCKED =
   '(locked|blocked|suspended|restricted|limited|disabled|de ?activated|frozen|terminated|compromised|flagged)';
-export const CREDENTIAL =
+const CREDENTIAL =
   '(password|passcode|pin|cvv|cvc|ssn|social security number|credentials|(seed|recovery|secret) phrase|(card|account) number|(card|bank|banking|billing|payment|login|log in|security|account|personal|debit) (details|info|information))';
 
 export const URGENCY = compilePhrases(`
@@ -52,7 +52,7 @@ make (a|the|your) payment|complete (the |your )?payment|pay (the|your) (bill|bal
 
 // In a text with no link, these leave a scammer nothing to gain: the reader is given a code, or
 // is sent to the app, a branch or the network's own short number.
-export const HARMLESS_CONTEXT = compilePhrases(`
+export const BENIGN_CONTEXT = compilePhrases(`
 (code|otp|passcode|pin|password)( is)? NUMBER|NUMBER is (your|the)|(use|enter) NUMBER|(use|enter) this code
 (in|on|via|using|through|open|use|into|from) (the|our|your) ... app
 in app|(at|visit) (a|any|your|the|our) ... branch|(dial|dialing|dialling)(?! PHONE| HELPLINE)

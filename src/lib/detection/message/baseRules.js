@@ -1,6 +1,6 @@
 import {
   GENERIC_INSTITUTION,
-  HARMLESS_CONTEXT,
+  BENIGN_CONTEXT,
   ROUTINE_REQUEST,
   SENSITIVE_REQUEST,
   URGENCY,
@@ -26,7 +26,7 @@ function isOwnLink({ link, relation }, { mentions, sender }) {
 function findRequest(message) {
   const { words, links } = message;
   if (links.length === 0) {
-    return findPhrase(words, HARMLESS_CONTEXT) ? null : findPhrase(words, SENSITIVE_REQUEST);
+    return findPhrase(words, BENIGN_CONTEXT) ? null : findPhrase(words, SENSITIVE_REQUEST);
   }
   if (links.every((link) => isOwnLink(link, message))) return null;
   const hasUnrelatedLink = findLinkByRelation(message, ['unrelated']) !== null;

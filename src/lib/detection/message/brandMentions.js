@@ -14,7 +14,7 @@ const SENDER_PREFIX =
 const SENDER_SUFFIX =
   /^(?:bank )?(?:alerts?|fraud|security|support|team|notice|notification|customer|services?|billing|msg|inc|ltd) /;
 const END_OF_TEXT = /^(?:bank )?(?:\. )?$/;
-const HOLDING =
+const ACCOUNT_NOUN =
   /^(?:[^ .]+ ){0,2}(?:accounts?|card|id|profile|wallet|membership|subscription|package|parcel|shipment|delivery|bill|payment|password|points|refund|kyc|toll|tag|banking) /;
 
 let namesByKey;
@@ -63,7 +63,7 @@ function findLongestName(keys, start) {
 function getRole(tokens, { start, end }) {
   const wordsBefore = joinWords(tokens.slice(Math.max(0, start - CONTEXT_TOKEN_COUNT), start));
   const wordsAfter = joinWords(tokens.slice(end, end + CONTEXT_TOKEN_COUNT));
-  if (wordsBefore.endsWith('your ')) return HOLDING.test(wordsAfter) ? 'provider' : 'topic';
+  if (wordsBefore.endsWith('your ')) return ACCOUNT_NOUN.test(wordsAfter) ? 'provider' : 'topic';
 
   const isAtStart = start <= CONTEXT_TOKEN_COUNT && HEADER_PREFIX.test(wordsBefore);
   const isHeader =
@@ -76,7 +76,7 @@ function getRole(tokens, { start, end }) {
   const isIntroduced = SENDER_PREFIX.test(wordsBefore) || SENDER_SUFFIX.test(wordsAfter);
   if (isHeader || isSignature || isIntroduced) return 'sender';
   // A headline leaves out "your", as in "Chase account locked".
-  return isAtStart && /^[A-Z]/.test(tokens[start].text) && HOLDING.test(wordsAfter)
+  return isAtStart && /^[A-Z]/.test(tokens[start].text) && ACCOUNT_NOUN.test(wordsAfter)
     ? 'provider'
     : 'topic';
 }

@@ -1,21 +1,33 @@
-// Western, Arabic-Indic, Persian, Devanagari and Bengali digits.
-const DIGIT = '[\\d\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u096f\\u09e6-\\u09ef]';
+// Western, Arabic-Indic, Persian, Devanagari, Bengali and Thai digits.
+const DIGIT = '[\\d\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u096f\\u09e6-\\u09ef\\u0e50-\\u0e59]';
 
 const PUBLIC_CODE_TYPE =
   '(?:promo|promotion|discount|coupon|offer|post|postal|zip|area|sort|qr|bar|dress|error)';
 const SECRET_NOUN = `(?:(?<!${PUBLIC_CODE_TYPE} ?)code|otp|pin|password|passwd|pwd|passphrase|token)`;
 
+const PASSWORD_NOUN =
+  '(?:password|passwd|\\bpwd?\\b|passphrase|passcode|passwort|kennwort|wachtwoord|contraseña|mot de passe|senha|hasło|heslo|lösenord|şifre(?:niz)?|kata sandi|пароль|密[码碼]|パスワード|비밀번호)';
+const COPULA = '(?:is|ist|lautet|es|est|é|è)';
+const IDENTIFIER_LABEL =
+  '(?:order|booking|invoice|ticket|case|ref|reference|parcel|tracking|policy|account|id|rs|inr)';
+
+// Six digits on their own are a code in any language, unless a label says otherwise.
+const UNLABELED_CODE = `(?=${DIGIT}{6})(?<![\\w.,/=#$£€₹¥₦*+-]|${DIGIT}|\\b${IDENTIFIER_LABEL}(?: no| number)?(?: is)?[ .:#]{1,3})${DIGIT}{6}(?!\\w|[.,/-]?${DIGIT})`;
+
 const CODE_CONTEXT = new RegExp(
   [
     `(?<!${PUBLIC_CODE_TYPE} ?)codes?(?![a-z])`,
-    '(?<![a-z])(?:otp|m?pin|m?tan|tac|pac|stac|2fa|mfa|pass|pwd?|token|key|enter|kod[aeu]?|koodi|clave|senha)(?![a-z])',
-    'pass(?:w|phrase)|one.?time|verif|authenticat|authori[sz]|activation|security n|(?:log|sign).?(?:in|on)\\b',
+    '(?<![a-z])(?:o\\.?t\\.?p|m?pin|(?:m|sms|push)?tan|tac|pac|stac|2fa|mfa|pass|pwd?|token|key|enter|cod(?:ul)?|clave)(?![a-z])',
+    'k[oó]d(?:[aeu]|as|en|ja|s|unuz)?(?![a-z])|koodi|msimbo|xac (?:thuc|nhan|minh)|sifre',
+    PASSWORD_NOUN,
+    UNLABELED_CODE,
+    'one.?time|verif|authenticat|authori[sz]|activation|security n|(?:log|sign).?(?:in|on)\\b',
     'to (?:confirm|approve|reset|access|complete)\\b|\\buse \\d{4}',
     "(?:never|not|n't) (?:share|disclose)|(?:valid for|expires in) \\d+ ?(?:min|sec)",
     // A text that is nothing but a number, with or without a sender's name.
     '^(?:[^:\\d]{1,20}:)? ?\\d{3,4}[ -]?\\d{1,4}\\.?\\s*$',
-    'c[oó]digo|codice|kennwort|contraseña|mot de passe|şifre|mã |код|пароль|κωδικ|קוד|رمز|كود|کد',
-    'कोड|ओटीपी|รหัส|[证證密态態認认][码碼]|コード|認証|パスワード|인증',
+    'c[oó]digo|codice|mã |код|κωδικ|קוד|رمز|كود|کد',
+    'कोड|ओटीपी|কোড|குறியீடு|รหัส|[证證验驗态態認认][码碼]|コード|認証|確認番号|인증',
   ].join('|'),
   'i',
 );
@@ -53,7 +65,7 @@ const ORDINARY_WORD =
 const LABELED_SECRETS = [
   /^(?:wi-?fi |network )?(?:pass(?:word|phrase)?|pwd?|key) ?[:=] ?([^\n•]+)$/gim,
   new RegExp(
-    `(?:password|passwd|\\bpwd?|passphrase|passcode)(?: is)?(?: ?[:=]\\s{0,3}|(?<=is) (?!${ORDINARY_WORD}))([^\\s•]*[^\\s•.,])`,
+    `${PASSWORD_NOUN}(?: for(?: [^\\s:=]{1,30}){1,3}?)?(?:(?: ${COPULA})? ?[:=]\\s{0,3}| ${COPULA} (?!${ORDINARY_WORD})| (?=[a-z]{1,30}\\d))([^\\s•]*[^\\s•.,])`,
     'gi',
   ),
   new RegExp(

@@ -1,11 +1,13 @@
 import { find } from 'linkifyjs';
 
-import { isMeantAsLink } from './bareHosts.js';
+import { isBareLink } from './bareHosts.js';
 
 // A run of characters that a link can contain: no spaces, quotes, dashes, symbols or emoji.
 const CHUNK = /[^\s"<>\u2012-\u2bff\u3000-\u303f\ud800-\udfff]+/g;
 const SCHEME = /h(?:tt|xx)p(s?)(?::[/\\]*|;?\/\/:?)/gi;
 const LEADING_SCHEME = new RegExp(`^${SCHEME.source}`, 'i');
+// A bare host with a path can follow another link without a space.
+const LINK_START = new RegExp(`${SCHEME.source}|(?<=[,;|])(?:[a-z\\d-]+\\.)+[a-z]{2,}/`, 'gi');
 const HAS_PATH = /\.[^./?#]+[/?#]/;
 const LINK_SEPARATOR = /[,;|([]$/;
 const OCTET = '(?:25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
@@ -38,11 +40,11 @@ function getTextBefore(text, index) {
   return text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
 }
 
-/** Splits `chunk` before each scheme, except a scheme inside an earlier link's path or query. */
-function splitBeforeSchemes(chunk) {
+/** Splits `chunk` before each link, except a link inside an earlier link's path or query. */
+function splitBeforeLinks(chunk) {
   const segments = [];
   let startIndex = 0;
-  for (const { index } of chunk.matchAll(SCHEME)) {
+  for (const { index } of chunk.matchAll(LINK_START)) {
     const segment = chunk.slice(startIndex, index);
     if (segment !== '' && (!HAS_PATH.test(segment) || LINK_SEPARATOR.test(chunk[index - 1]))) {
       segments.push(segment);
@@ -82,7 +84,7 @@ function findBareHosts(segment, precedingText) {
       ? readAddress(spacedSegment.slice(start))
       : value.replace(SENTENCE_AFTER_HOST, '$1');
     const context = (precedingText + getTextBefore(segment, start)).slice(-CONTEXT_LENGTH);
-    if (!isMeantAsLink(address, context)) return [];
+    if (!isBareLink(address, context)) return [];
     return [{ start, end: start + address.length, address, scheme: '' }];
   });
 }
@@ -114,7 +116,7 @@ export function findLinks(text) {
   for (const chunk of text.matchAll(CHUNK)) {
     if (!/[.:]./.test(chunk[0])) continue;
     let offset = chunk.index;
-    for (const segment of splitBeforeSchemes(chunk[0])) {
+    for (const segment of splitBeforeLinks(chunk[0])) {
       const precedingText = getTextBefore(text, offset);
       for (const link of findInSegment(segment, precedingText)) {
         links.push({ ...link, start: offset + link.start, end: offset + link.end });

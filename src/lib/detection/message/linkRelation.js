@@ -103,6 +103,6 @@ export function getLinkRelation(analysis, properNames) {
 }
 
 /** Tells whether a message's link is unrelated to the text and also doubtful in itself. */
-export function isWarnedLink(analysis) {
+export function isHighRiskLink(analysis) {
   return analysis.relation === 'unrelated' && hasSiteWarning(analysis);
 }

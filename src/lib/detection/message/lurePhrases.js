@@ -83,7 +83,7 @@ export const DEVICE_THREAT = compilePhrases(`
 security breach|(cloud|icloud) storage ... full|(lost|missing|stolen) (iphone|ipad|phone|device) ... (found|located|connected|online)
 `);
 
-export const CURIOSITY_BAIT = compilePhrases(`
+export const PERSONAL_MEDIA_NOTICE = compilePhrases(`
 (new|missed|unheard) (voice ?mail|voice message)|is (this|that) you in ... (video|photo|picture)
 (uploaded|posted|leaked) your (photos?|pictures?|pics|videos?)|my (private|naughty|nude) (pics|photos|videos)
 `);

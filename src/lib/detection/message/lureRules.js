@@ -1,4 +1,4 @@
-import { isWarnedLink } from './linkRelation.js';
+import { isHighRiskLink } from './linkRelation.js';
 import {
   ACCOUNT_THREAT,
   ACTIVITY_ALERT,
@@ -17,7 +17,7 @@ import {
   BROKEN_PHONE,
   CLAIM_INSTRUCTION,
   LOTTERY_WIN,
-  MONEY_FAVOR,
+  MONEY_OR_CONTACT_REQUEST,
   NEW_NUMBER,
   RELATIVE,
   REPLACEMENT_PHONE,
@@ -41,14 +41,15 @@ export function createLureMatcher(phrases) {
   const matchPhrase = createPhraseMatcher(phrases);
   return (message) => {
     if (!findUnverifiedLink(message)) return null;
-    const isLikelyRealAlert = hasAccountDetails(message) && !message.links.some(isWarnedLink);
+    const isLikelyRealAlert = hasAccountDetails(message) && !message.links.some(isHighRiskLink);
     return isLikelyRealAlert ? null : matchPhrase(message);
   };
 }
 
 export function matchFamilyNewNumber({ words }) {
   if (!findPhrase(words, RELATIVE)) return null;
-  const hasFollowUp = findPhrase(words, MONEY_FAVOR) ?? findPhrase(words, REPLACEMENT_PHONE);
+  const hasFollowUp =
+    findPhrase(words, MONEY_OR_CONTACT_REQUEST) ?? findPhrase(words, REPLACEMENT_PHONE);
   const phrase = findPhrase(words, NEW_NUMBER) ?? (hasFollowUp && findPhrase(words, BROKEN_PHONE));
   return phrase && { params: { phrase } };
 }
@@ -56,7 +57,7 @@ export function matchFamilyNewNumber({ words }) {
 export function matchFamilyMoneyRequest({ words }, findings) {
   if (!findings.some(({ code }) => code === 'family_new_number')) return null;
   const isOtherNumber = findPhrase(words, NEW_NUMBER) ?? findPhrase(words, REPLACEMENT_PHONE);
-  return isOtherNumber && findPhrase(words, MONEY_FAVOR) ? { params: {} } : null;
+  return isOtherNumber && findPhrase(words, MONEY_OR_CONTACT_REQUEST) ? { params: {} } : null;
 }
 
 const matchPrizePhrase = createLureMatcher(PRIZE_OFFER);

@@ -1,3 +1,4 @@
+import { sumWeights } from '../verdict.js';
 import { findBrandMentions } from './brandMentions.js';
 import { extractLinks } from './extractLinks.js';
 import { findProperNames, getLinkRelation } from './linkRelation.js';
@@ -14,10 +15,16 @@ function removeBrandTokens(tokens, mentions) {
   return remainingTokens;
 }
 
+function findWorstLink(links) {
+  const scores = links.map(({ findings }) => sumWeights(findings));
+  return links[scores.indexOf(Math.max(...scores))] ?? null;
+}
+
 /**
  * Builds the record that all message rules share:
  * - `words`: the tokens' words, each with a space on both sides, for findPhrase
  * - `links`: the analyzeLink result of each link, with its `relation` (see getLinkRelation)
+ * - `worstLink`: the analyzeLink result with the highest score, or null
  * - `mentions`: the brands that the text names; `sender` is the one it speaks as or for, or null
  */
 export function parseMessage(text) {
@@ -37,6 +44,7 @@ export function parseMessage(text) {
       ...analysis,
       relation: getLinkRelation(analysis, properNames),
     })),
+    worstLink: findWorstLink(links),
     mentions,
     sender: sender ?? mentions.find(({ role }) => role === 'provider') ?? null,
   };

@@ -4,7 +4,7 @@ import {
   ACCOUNT_THREAT,
   ACTIVITY_ALERT,
   BILLING_PROBLEM,
-  CURIOSITY_BAIT,
+  PERSONAL_MEDIA_NOTICE,
   DEVICE_THREAT,
   LOAN_OFFER,
   PARCEL_PROBLEM,
@@ -22,17 +22,17 @@ import {
 } from './lureRules.js';
 import {
   CODE_REQUEST,
-  EASY_PAY,
+  INCOME_PROMISE,
   EXTORTION,
   INVESTMENT_PROMISE,
   INVESTMENT_TOPIC,
-  JOB_PITCH,
+  JOB_OFFER,
   LEGAL_THREAT,
   LINK_ACTIVATION,
   MONEY_TRANSFER,
   PAYMENT_DEMAND,
 } from './scamPhrases.js';
-import { matchSenderLookalike, matchThrowawaySite, matchUnrelatedSite } from './siteRules.js';
+import { matchSenderLookalike, matchGeneratedDomain, matchUnrelatedSite } from './siteRules.js';
 import { matchScamWording } from './wordingScore.js';
 
 /**
@@ -50,7 +50,7 @@ export const BASE_MESSAGE_RULES = [
 const PRETEXT_RULES = [
   { code: 'extortion', weight: 60, match: createPhraseMatcher(EXTORTION, PAYMENT_DEMAND) },
   { code: 'family_new_number', weight: 35, match: matchFamilyNewNumber },
-  { code: 'job_lure', weight: 35, match: createPhraseMatcher(JOB_PITCH, EASY_PAY) },
+  { code: 'job_lure', weight: 35, match: createPhraseMatcher(JOB_OFFER, INCOME_PROMISE) },
   {
     code: 'investment_lure',
     weight: 30,
@@ -66,7 +66,7 @@ const PRETEXT_RULES = [
   { code: 'prize_lure', weight: 25, match: matchPrizeOffer },
   { code: 'device_threat', weight: 25, match: createLureMatcher(DEVICE_THREAT) },
   { code: 'loan_lure', weight: 25, match: createLureMatcher(LOAN_OFFER) },
-  { code: 'curiosity_lure', weight: 20, match: createLureMatcher(CURIOSITY_BAIT) },
+  { code: 'curiosity_lure', weight: 20, match: createLureMatcher(PERSONAL_MEDIA_NOTICE) },
   { code: 'activity_alert', weight: 20, match: createLureMatcher(ACTIVITY_ALERT) },
   { code: 'callback_lure', weight: 25, match: matchCallbackLure },
 ].map((rule) => ({ ...rule, isPretext: true }));
@@ -81,6 +81,6 @@ export const MESSAGE_RULES = [
   { code: 'scam_wording', weight: 25, match: matchScamWording },
   ...BASE_MESSAGE_RULES,
   { code: 'sender_lookalike', weight: 20, match: matchSenderLookalike },
-  { code: 'throwaway_site', weight: 15, match: matchThrowawaySite },
+  { code: 'throwaway_site', weight: 15, match: matchGeneratedDomain },
   { code: 'unrelated_site', weight: 10, match: matchUnrelatedSite },
 ];

@@ -29,7 +29,7 @@ export const REPLACEMENT_PHONE = compilePhrases(`
 this (number|one)|this is (the number|a spare|my new one)|my new one
 `);
 
-export const MONEY_FAVOR = compilePhrases(`
+export const MONEY_OR_CONTACT_REQUEST = compilePhrases(`
 (pay|paying|settle|cover) ... (bill|bills|invoice|rent|bail)|(bill|invoice|payment) ... (due|overdue|paying|today)
 (send|transfer|lend|borrow|need|wire) ... (AMOUNT|money|cash|funds)
 (text|message|whatsapp|msg) ... (PHONE|LINK)|(text|message|whatsapp|msg) me (on|at) (this|whatsapp)
@@ -76,14 +76,14 @@ export const CLAIM_INSTRUCTION = compilePhrases(`
 (call|contact|text|txt|e ?mail|whatsapp|send)( \\.)? ... (PHONE|EMAIL|HELPLINE|to NUMBER)|EMAIL
 `);
 
-export const JOB_PITCH = compilePhrases(`
+export const JOB_OFFER = compilePhrases(`
 (work|working|job|earn|products) from home|part ?time|(remote|flexible) ... (job|work|position|role|opportunity|opportunities)|online (job|work|position|tasks?)
 (mystery|secret) shoppers?|(is|are) (hiring|recruiting)|recruiter|recruitment|job (offer|opportunity|opening)|vacancy|(passed|passing) the interview|extra income
 looking for ... (people|individuals|staff|workers|testers|reviewers)|we have ... (position|role|job|opening)s?|job assistant|side (job|gig|income)
 your (resume|cv|profile) ... (recommended|impressed|selected|shortlisted)|(liking|like|rating|rate|reviewing) ... (videos|hotels|products|apps)
 `);
 
-export const EASY_PAY = compilePhrases(`
+export const INCOME_PROMISE = compilePhrases(`
 (earn|earning|earnings|make|making|pay you|paid|base pay|salary|income|get) ... AMOUNT( NUMBER| AMOUNT| to AMOUNT)? ${PERIOD}
 (day|daily|hourly) (salary|pay|income|wages?|earnings) ... (AMOUNT|NUMBER)|AMOUNT( NUMBER| AMOUNT| to AMOUNT) ${PERIOD}|AMOUNT (hourly|daily|per task)
 AMOUNT( NUMBER| AMOUNT| to AMOUNT)? (per|a) day

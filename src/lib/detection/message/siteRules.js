@@ -1,7 +1,7 @@
 import { hasAccountDetails } from './parseMessage.js';
 
 // Digits among the letters, or no vowel: "k8zq2", "vqljmq". A lone 2 or 4 is a word, as in "way2go".
-const THROWAWAY_LABEL =
+const GENERATED_LABEL =
   /^(?=[a-z\d]{5,12}$)(?:.*[a-z](?![24][a-z]|24[a-z])\d+[a-z].*|[^aeiou\d]+)$/;
 
 function listUnrelatedLinks({ links }) {
@@ -23,11 +23,11 @@ export function matchSenderLookalike(message) {
   return lookalike ? { params: { institution: name, site: lookalike.link.siteDomain } } : null;
 }
 
-export function matchThrowawaySite(message) {
-  const throwaway = listUnrelatedLinks(message).find(
-    ({ link }) => THROWAWAY_LABEL.test(link.siteLabel) && link.path.length > 1,
+export function matchGeneratedDomain(message) {
+  const generated = listUnrelatedLinks(message).find(
+    ({ link }) => GENERATED_LABEL.test(link.siteLabel) && link.path.length > 1,
   );
-  return throwaway ? { params: { site: throwaway.link.siteDomain } } : null;
+  return generated ? { params: { site: generated.link.siteDomain } } : null;
 }
 
 export function matchUnrelatedSite(message, findings) {

@@ -1,12 +1,12 @@
 import { computeLogOdds } from '../model/linearModel.js';
-import { isWarnedLink } from './linkRelation.js';
+import { isHighRiskLink } from './linkRelation.js';
 import { hasAccountDetails } from './parseMessage.js';
 import { extractWordingFeatures } from './wordingFeatures.js';
 import { WORDING_MODEL } from './wordingWeights.generated.js';
 
 // The more often honest senders use a channel, the more scam-like the wording must be.
 const MIN_LOG_ODDS_BY_CHANNEL = {
-  warned: -2,
+  highRisk: -2,
   unrelated: -1,
   chat: 0,
   hidden: 0,
@@ -26,7 +26,7 @@ const ENGLISH_WORD =
 /** Returns the ways in which `message` invites a response. */
 function listChannels({ links, words }) {
   if (links.length > 0) {
-    return links.map((link) => (isWarnedLink(link) ? 'warned' : link.relation));
+    return links.map((link) => (isHighRiskLink(link) ? 'highRisk' : link.relation));
   }
   if (words.includes('HELPLINE')) return ['helpline'];
   return /PHONE|EMAIL/.test(words) ? ['contact'] : [];

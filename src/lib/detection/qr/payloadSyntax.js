@@ -1,15 +1,6 @@
-const EMV_HEADER_LENGTH = 4;
+import { decodePercentEscapes } from '../percentEscapes.js';
 
-/** Decodes percent escapes, leaving malformed ones as written. */
-function decodePercentEscapes(text) {
-  return text.replace(/(?:%[\da-f]{2})+/gi, (escapes) => {
-    try {
-      return decodeURIComponent(escapes);
-    } catch {
-      return escapes;
-    }
-  });
-}
+const EMV_HEADER_LENGTH = 4;
 
 function splitOnce(text, separator) {
   const index = text.indexOf(separator);

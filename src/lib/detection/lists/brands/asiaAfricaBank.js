@@ -7,7 +7,7 @@ AEON Card | aeon? aeoncard aeonbank | | aeon.co.jp aeon.com aeonbank.co.jp
 Al Rajhi Bank | alrajhibank | Al Rajhi | alrajhibank.com.sa
 ANZ | anz? | ANZ | anz.com anz.com.au anz.co.nz
 ASB | asb? asbbank | ASB | asb.co.nz
-Axis Bank | axisbank | Axis Bank | axisbank.com axisbank.co.in axis.bank.in
+Axis Bank | axisbank | Axis Bank | axisbank.com axisbank.co.in axis.bank.in axbk.in
 Bank Central Asia | klikbca | BCA? | bca.co.id klikbca.com
 Bank Mandiri | bankmandiri | Bank Mandiri | bankmandiri.co.id
 Bank of Baroda | bankofbaroda | Bank of Baroda | bankofbaroda.in bankofbaroda.com
@@ -36,7 +36,7 @@ HDFC Bank | hdfc hdfcbank | HDFC | hdfcbank.com hdfcbank.net hdfc.bank.in hdfc.c
   hdfclife.com hdfcergo.com hdfcsec.com hdfcfund.com
 ICBC | icbc? | ICBC? | icbc.com.cn icbc.com.ar
 ICICI Bank | icici icicibank | ICICI | icicibank.com icicibank.co.uk icicibank.ca icici.bank.in
-  icicidirect.com icicilombard.com iciciprulife.com
+  icicidirect.com icicilombard.com iciciprulife.com icici.co ipru.co
 JA Bank | jabank | | jabank.org jabank.jp
 Kasikornbank | kasikornbank | Kasikornbank, KBank | kasikornbank.com
 Kiwibank | kiwibank | Kiwibank | kiwibank.co.nz

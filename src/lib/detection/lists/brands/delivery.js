@@ -23,7 +23,8 @@ DHL | dhl dhlexpress deutschepost | DHL, Deutsche Post | dhl.com dhl.de dhl.co.u
   dhl.it dhl.es dhl.pl dhlparcel.nl dhlparcel.co.uk dhlparcel.es dhlparcel.be dhlecommerce.nl
   dhlecommerce.co.uk dhlexpress.nl dhlexpress.fr dhlexpress.be dhl24.com.pl dpdhl.com express.dhl
   deutschepost.de deutschepost.com
-DPD | dpd | DPD | dpd.com dpd.co.uk dpd.de dpd.ie dpd.fr dpd.com.pl dpd.nl dpd.ch dpd.at dpd.cz
+DPD | dpd | DPD | dpd.com dpd.co.uk dpd.uk
+  dpd.de dpd.ie dpd.fr dpd.com.pl dpd.nl dpd.ch dpd.at dpd.cz
   dpd.sk dpd.hu dpd.ro dpd.pt dpd.lt dpd.lv dpd.ee dpdlocal.co.uk dpdgroup.com dpdgroup.co.uk
   geopost.com
 Emirates Post | emiratespost | Emirates Post | emiratespost.ae

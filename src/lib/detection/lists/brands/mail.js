@@ -18,7 +18,7 @@ Google | google gmail | Google, Gmail | google.com google.co.uk google.ie google
   google.com.tw google.com.sg google.com.my google.co.id google.co.th google.com.vn google.com.ph
   google.com.br google.com.mx google.com.ar google.cl google.com.co google.com.pe google.co.ve
   google.com.ec google.com.uy google.org google.dev gmail.com googlemail.com g.co g.page forms.gle
-  photos.app.goo.gl share.google calendar.app.google maps.app.goo.gl gstatic.com android.com
+  photos.app.goo.gl calendar.app.google maps.app.goo.gl gstatic.com android.com
   chrome.com withgoogle.com googleblog.com googlesource.com googleadservices.com
   googletagmanager.com google-analytics.com googlesyndication.com googlevideo.com
   thinkwithgoogle.com blog.google about.google safety.google ai.google google.ad google.al google.am

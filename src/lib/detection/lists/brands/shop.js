@@ -13,7 +13,7 @@ Amazon | amazon primevideo | Amazon, Prime Video | amazon.com amazon.co.uk amazo
   amazon.com.mx amazon.nl amazon.se amazon.pl amazon.sg amazon.ae amazon.sa amazon.eg amazon.com.tr
   amazon.com.be amazon.ie amazon.cn amazon.co.za amazon.jobs amazon.science a.co amzn.to amzn.com
   amzn.eu amzn.in amzn.asia primevideo.com aboutamazon.com aboutamazon.co.uk media-amazon.com
-  ssl-images-amazon.com amazon-adsystem.com amazonpay.in amazontrust.com amazonses.com
+  ssl-images-amazon.com amazonpay.in amazontrust.com amazonses.com
   amazonforum.com images-amazon.com amazonwebservices.com
 Americanas | americanas? | Lojas Americanas | americanas.com.br
 Argos | argos? | Argos | argos.co.uk

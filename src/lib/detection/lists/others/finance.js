@@ -18,6 +18,7 @@ Arvest | arvest.com
 ASN Bank | asnbank.nl snsbank.nl
 Associated Bank | associatedbank.com
 Atom Bank | atombank.co.uk
+AU Small Finance Bank | aubank.in
 AustralianSuper | australiansuper.com
 Authorize.net | authorize.net
 Avanza | avanza.se
@@ -29,6 +30,7 @@ Bangkok Bank | bangkokbank.com
 Bank Hapoalim | bankhapoalim.co.il
 Bank Leumi | leumi.co.il
 Bank of Hawaii | boh.com
+Bank of India | bankofindia.co.in
 Bank of Queensland | boq.com.au
 Bank Pekao | pekao.com.pl pekao24.pl
 BankID | bankid.com
@@ -44,7 +46,10 @@ BNI | bni.co.id
 BPAY | bpay.com.au
 Bread Financial | breadfinancial.com comenity.net
 Brex | brex.com
+BSE | bseindia.com
 BTG Pactual | btgpactual.com
+CAMS | camsonline.com
+CDSL | cdslindia.com
 Check24 | check24.de
 Checkout.com | checkout.com
 China Construction Bank | ccb.com
@@ -75,6 +80,8 @@ EQ Bank | eqbank.ca
 Etherscan | etherscan.io
 eToro | etoro.com
 Expensify | expensify.com
+Federal Bank | federalbank.co.in
+Fi | fi.money
 Fineco | finecobank.com
 First Abu Dhabi Bank | bankfab.com
 First Horizon | firsthorizon.com
@@ -86,6 +93,7 @@ Flutterwave | flutterwave.com
 Flywire | flywire.com
 FNBO | fnbo.com
 Fortuneo | fortuneo.fr
+Freecharge | freecharge.in
 Freedom Mortgage | freedommortgage.com
 FreeTaxUSA | freetaxusa.com
 FreshBooks | freshbooks.com
@@ -100,23 +108,29 @@ Hargreaves Lansdown | hl.co.uk
 HBL | hbl.com
 HealthEquity | healthequity.com
 Ibercaja | ibercaja.es
+IDBI Bank | idbibank.in
 iDEAL | ideal.nl
-IDFC FIRST Bank | idfcfirstbank.com
+IDFC FIRST Bank | idfcfirstbank.com idfcfr.in
+Indian Bank | indianbank.in
+Indian Overseas Bank | iob.in
 IndusInd Bank | indusind.com
 Intuit | intuit.com intuit.ca intuit.me turbotax.com quickbooks.com creditkarma.com
 Investec | investec.com
 InvoiceCloud | invoicecloud.com invoicecloud.net
 İşbank | isbank.com.tr
 Jackson Hewitt | jacksonhewitt.com
+Jupiter | jupiter.money
 Kaspi | kaspi.kz
 KB Kookmin Bank | kbstar.com
 KCB | kcbgroup.com
+KFintech | kfintech.com
 Knab | knab.nl
 KOHO | koho.ca
 Komerční banka | kb.cz
 Kuda | kuda.com
 Kutxabank | kutxabank.es
 Laurentian Bank | laurentianbank.ca
+LazyPay | lazypay.in
 Leeds Building Society | leedsbuildingsociety.co.uk
 LendingClub | lendingclub.com
 LendingTree | lendingtree.com
@@ -154,7 +168,10 @@ Newrez | newrez.com
 novobanco | novobanco.pt
 NPCI | npci.org.in
 NS&I | nsandi.com
+NSDL | nsdl.co.in
+NSE | nseindia.com
 Old National | oldnational.com
+OneCard | getonecard.app 1crd.in
 OneMain Financial | onemainfinancial.com omf.com
 OP | op.fi
 Openbank | openbank.es
@@ -201,7 +218,9 @@ Seven Bank | sevenbank.co.jp
 Sezzle | sezzle.com
 Shinhan Bank | shinhan.com
 Siam Commercial Bank | scb.co.th
+Simpl | getsimpl.com
 Skipton Building Society | skipton.co.uk
+slice | sliceit.com
 SnapScan | snapscan.co.za snapscan.io
 SpareBank 1 | sparebank1.no
 Splitwise | splitwise.com

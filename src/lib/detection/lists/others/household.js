@@ -4,6 +4,7 @@ export const HOUSEHOLD_ORGANIZATIONS = `
 1&1 | 1und1.de
 2degrees | 2degrees.nz
 A1 | a1.net
+ACT Fibernet | actcorp.in
 Adani Electricity | adanielectricity.com
 ADT | adt.com adt.co.uk
 AGL | agl.com.au
@@ -193,6 +194,7 @@ Sydney Water | sydneywater.com.au
 TalkTalk | talktalk.co.uk
 Tampa Electric | tampaelectric.com
 Taskrabbit | taskrabbit.com taskrabbit.co.uk
+Tata Play | tataplay.com
 Tata Power | tatapower.com
 Tele2 | tele2.com tele2.se
 Telenet | telenet.be

@@ -21,7 +21,7 @@ Better | better.org.uk
 Bilibili | bilibili.com b23.tv
 Bloomberg Connects | bloombergconnects.org
 Bluesky | bsky.app
-BookMyShow | bookmyshow.com
+BookMyShow | bookmyshow.com bmsurl.co
 British Museum | britishmuseum.org
 Chess.com | chess.com
 Cinemark | cinemark.com cinemark.com.br

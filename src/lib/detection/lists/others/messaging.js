@@ -41,6 +41,7 @@ DSV | dsv.com
 DTDC | dtdc.in dtdc.com
 DX | dxdelivery.com
 EasyPost | easypost.com
+Ecom Express | ecomexpress.in
 ELTA | elta.gr
 Everbridge | everbridge.com everbridge.net nixle.com nixle.us evb.gg
 EZ Texting | eztexting.com
@@ -66,7 +67,7 @@ J.D. Power | jdpower.com
 Jadlog | jadlog.com.br
 JNE | jne.co.id
 Kantar | kantar.com
-Klaviyo | klaviyo.com klclick.com klclick1.com kmail-lists.com
+Klaviyo | klaviyo.com kmail-lists.com
 Kuehne+Nagel | kuehne-nagel.com
 Lalamove | lalamove.com
 Laylo | laylo.com
@@ -112,6 +113,7 @@ Route | route.com
 Sameday | sameday.ro
 Sendcloud | sendcloud.com sendcloud.sc
 Setmore | setmore.com
+Shadowfax | shadowfax.in
 ShipBob | shipbob.com
 Shippit | shippit.com
 Shippo | goshippo.com

@@ -86,7 +86,7 @@ Matalan | matalan.co.uk
 Michael Kors | michaelkors.com
 Miele | miele.com miele.de miele.co.uk
 Motorola | motorola.com
-Myntra | myntra.com
+Myntra | myntra.com mynt.to
 Natura | natura.com.br
 Nest | nest.com
 Netgear | netgear.com

@@ -127,6 +127,7 @@ Kruidvat | kruidvat.nl kruidvat.be
 Lawson | lawson.co.jp
 LCBO | lcbo.com
 LEGO | lego.com
+Lenskart | lenskart.com
 Leroy Merlin | leroymerlin.fr leroymerlin.es leroymerlin.it leroymerlin.pl leroymerlin.pt
   leroymerlin.com.br
 Loblaws | loblaws.ca pcoptimum.ca realcanadiansuperstore.ca nofrills.ca
