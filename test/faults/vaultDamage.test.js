@@ -139,3 +139,22 @@ describe.each([
     expect(getStoredData(services)).toEqual(expectedData);
   });
 });
+
+describe('an intact vault whose cipher fails', () => {
+  beforeEach(() => {
+    jest.spyOn(services.cipher, 'decrypt').mockRejectedValue(new Error('Module failed to load'));
+  });
+
+  test('is reported as unavailable, not as damaged', async () => {
+    expect((await openVault(services)).getState().status).toBe('unavailable');
+  });
+
+  test('is left untouched by a reset', async () => {
+    const expectedData = getStoredData(services);
+    const store = await openVault(services);
+
+    await Promise.allSettled([store.getState().resetStore()]);
+
+    expect(getStoredData(services)).toEqual(expectedData);
+  });
+});

@@ -1,5 +1,6 @@
 import { FILE_NAMES, KEYSTORE_KEYS } from '@/lib/storage/keys';
 import { readRecord, writeRecord } from '@/lib/storage/records';
+import { hasEncryptedFiles } from '@/lib/storage/secrets';
 import { VaultError } from '@/lib/vault/vaultError';
 import { createTaskQueue } from '@/utils/taskQueue';
 
@@ -15,9 +16,7 @@ export function createVaultKeyService({ services: { cipher, crypto, files, keyst
   }
 
   async function createKeyRecord() {
-    for (const fileName of FILE_NAMES.vault) {
-      if (await files.hasFile(fileName)) throw new VaultError('keyLost');
-    }
+    if (await hasEncryptedFiles(files, FILE_NAMES.vault)) throw new VaultError('keyLost');
     await writeRecord(keystore, KEYSTORE_KEYS.vaultKey, {
       key: await cipher.createKey(),
       fingerprintSalt: crypto.createUuid(),

@@ -2,8 +2,8 @@ import { FILE_NAMES } from './keys';
 
 const ENCRYPTED_FILE_NAMES = Object.values(FILE_NAMES).flat();
 
-export async function hasEncryptedFiles(files) {
-  const results = await Promise.all(ENCRYPTED_FILE_NAMES.map((name) => files.hasFile(name)));
+export async function hasEncryptedFiles(files, fileNames = ENCRYPTED_FILE_NAMES) {
+  const results = await Promise.all(fileNames.map((fileName) => files.hasFile(fileName)));
   return results.includes(true);
 }
 

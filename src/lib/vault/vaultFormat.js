@@ -43,12 +43,17 @@ export function createVaultCodec({ cipher, name }) {
       return JSON.stringify({ version: FORMAT_VERSION, revision, ...encrypted });
     },
 
-    /** Resolves to null if `envelope` is damaged or was encrypted with another key. */
+    /** Resolves to null for a damaged `envelope` or a wrong `key`. Rejects if the cipher fails. */
     async decryptEntries(key, envelope) {
       if (envelope?.version !== FORMAT_VERSION) return null;
-      return decryptJson(key, envelope, getAssociatedData(name, envelope.revision)).catch(
-        () => null,
-      );
+      try {
+        return await decryptJson(key, envelope, getAssociatedData(name, envelope.revision));
+      } catch {
+        // The library gives a wrong tag no error type of its own, so a round trip rules out a
+        // cipher failure, which must never lead to a reset.
+        await decryptJson(key, await encryptJson(key, [], name), name);
+        return null;
+      }
     },
   };
 }
