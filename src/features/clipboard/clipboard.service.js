@@ -35,12 +35,15 @@ export function createClipboardService({ services }) {
     return text === '' && clipboard.readsEmptyWithoutFocus ? null : text;
   }
 
-  async function clearIfUnchanged(clipboardText) {
-    const { salt, digest } = pendingCopy;
-    if (clipboardText && (await crypto.hashSha256(salt + clipboardText)) === digest) {
-      await clipboard.writeText('');
-    }
+  async function clearClipboard() {
+    await clipboard.writeText('');
     await removePendingCopy();
+  }
+
+  async function clearClipboardIfUnchanged(clipboardText) {
+    const { salt, digest } = pendingCopy;
+    if ((await crypto.hashSha256(salt + clipboardText)) === digest) await clearClipboard();
+    else await removePendingCopy();
   }
 
   async function checkDeadline(retryCount) {
@@ -53,12 +56,10 @@ export function createClipboardService({ services }) {
       scheduleCheck(remainingMs);
     } else if (appState.getState() === 'active') {
       const clipboardText = await readClipboard();
-      const shouldRetry = clipboardText === null && retryCount < MAX_READ_RETRY_COUNT;
-      if (shouldRetry) scheduleCheck(READ_RETRY_DELAY_MS, retryCount + 1);
-      else await clearIfUnchanged(clipboardText);
+      if (clipboardText !== null) await clearClipboardIfUnchanged(clipboardText);
+      else scheduleReadRetry(retryCount);
     } else if (clipboard.canWriteInBackground && remainingMs >= -MAX_TIMER_LATENCY_MS) {
-      await clipboard.writeText('');
-      await removePendingCopy();
+      await clearClipboard();
     }
   }
 
@@ -72,6 +73,11 @@ export function createClipboardService({ services }) {
     cancelTimer = backgroundTimer.schedule(() => runCheck(retryCount), delayMs);
   }
 
+  // After the last retry the copy stays pending until the next return to the app.
+  function scheduleReadRetry(retryCount) {
+    if (retryCount < MAX_READ_RETRY_COUNT) scheduleCheck(READ_RETRY_DELAY_MS, retryCount + 1);
+  }
+
   async function copySecret(secret) {
     const salt = crypto.createUuid();
     const digest = await crypto.hashSha256(salt + secret);
@@ -82,16 +88,21 @@ export function createClipboardService({ services }) {
     await writeRecord(keystore, KEYSTORE_KEYS.clipboardClear, pendingCopy).catch(() => {});
   }
 
-  async function clearNow() {
+  async function clearPendingCopy() {
     await loadPendingCopy();
-    if (pendingCopy) await clearIfUnchanged(await readClipboard());
+    if (!pendingCopy) return;
+
+    const clipboardText = await readClipboard();
+    // No later check follows, so an unreadable clipboard is assumed to hold the copy.
+    if (clipboardText === null) await clearClipboard();
+    else await clearClipboardIfUnchanged(clipboardText);
   }
 
   return {
     copySecret: (secret) => enqueue(() => copySecret(secret)),
 
     /** Clears the app's own pending copy before its deadline. Never rejects. */
-    clearNow: () => enqueue(clearNow).catch(() => {}),
+    clearPendingCopy: () => enqueue(clearPendingCopy).catch(() => {}),
 
     /** Finishes a pending clear and watches the app state. Returns a function that stops both. */
     start() {

@@ -19,7 +19,7 @@ export function createRuntime(services) {
   let stopFunctions = [];
 
   async function start() {
-    // A failed step is retried at the next launch or leaves its default, so the tools still open.
+    // A failed step leaves its default, so the tools still open.
     await Promise.allSettled([resolve(createInstallService).initializeInstall()]);
     stopFunctions = STARTUP_SERVICES.map((factory) => resolve(factory).start());
     await Promise.allSettled(STARTUP_STORES.map((factory) => resolve(factory).getState().load()));
@@ -31,7 +31,7 @@ export function createRuntime(services) {
   }
 
   async function prepareForWipe() {
-    await resolve(createClipboardService).clearNow();
+    await resolve(createClipboardService).clearPendingCopy();
     stop();
     await revoke();
   }

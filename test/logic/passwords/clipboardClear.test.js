@@ -139,17 +139,17 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
   test.each([
     [PASSWORD, ''],
     [LINK, LINK],
-  ])('clearNow turns %j into %j', async (text, expectedText) => {
+  ])('clearPendingCopy turns %j into %j', async (text, expectedText) => {
     clipboard.text = text;
-    await service.clearNow();
+    await service.clearPendingCopy();
     expect(clipboard.text).toBe(expectedText);
   });
 
-  test('clearNow resolves when the keystore throws', async () => {
+  test('clearPendingCopy resolves when the keystore throws', async () => {
     jest
       .spyOn(services.keystore, 'removeItem')
       .mockRejectedValue(new Error('Keystore unavailable'));
-    await expect(service.clearNow()).resolves.toBeUndefined();
+    await expect(service.clearPendingCopy()).resolves.toBeUndefined();
   });
 });
 
@@ -173,6 +173,22 @@ test('Android stops reading a clipboard that stays empty', async () => {
   clipboard.text = '';
   await advanceSeconds(91);
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('Android clears on the next return if the window never got focus', async () => {
+  await launchAndCopy('android');
+  clipboard.readText.mockResolvedValue('');
+  await advanceSeconds(120);
+  clipboard.readText.mockResolvedValue(PASSWORD);
+  await setAppState('active');
+  expect(clipboard.text).toBe('');
+});
+
+test('clearPendingCopy clears an Android clipboard that cannot be read', async () => {
+  await launchAndCopy('android');
+  clipboard.readText.mockResolvedValue('');
+  await service.clearPendingCopy();
+  expect(clipboard.text).toBe('');
 });
 
 test('iOS does not repeat a paste prompt that was refused', async () => {
