@@ -187,3 +187,14 @@ describe('a keychain without AsyncStorage', () => {
     expect(services.keystore.items.size).toBe(0);
   });
 });
+
+test('a PIN set after a keystore error at first launch survives a restart', async () => {
+  const services = createAppServices();
+  const removeItem = rejectCalls(services.keystore, 'removeItem');
+  const app = await launchApp(services);
+  removeItem.mockRestore();
+
+  await app.getLock().savePin(PIN);
+
+  expect(await getStatusAtLaunch(services)).toBe('locked');
+});

@@ -15,14 +15,17 @@ export function createInstallService({ services: { crypto, files, keystore, stor
     return installId;
   }
 
+  // The iOS keychain outlives an uninstall. An iOS restore also lacks the installId, but it brings
+  // back the encrypted files, which still need their key and their lock.
+  async function removePreviousInstallItems() {
+    if (await hasEncryptedFiles(files)) return;
+    await removeKeystoreItems(keystore, Object.values(KEYSTORE_KEYS));
+  }
+
   async function initializeInstall() {
     if ((await storage.getItem(STORAGE_KEYS.installId)) !== null) return;
-    // The iOS keychain outlives an uninstall. An iOS restore also lacks the installId, but it
-    // brings back the encrypted files, which still need their key and their lock.
-    if (!(await hasEncryptedFiles(files))) {
-      await removeKeystoreItems(keystore, Object.values(KEYSTORE_KEYS));
-    }
-    await readOrCreateInstallId();
+    // Never retried, because a later attempt would remove a PIN set by this install.
+    await removePreviousInstallItems().finally(readOrCreateInstallId);
   }
 
   // Queued, so that concurrent first calls agree on one id.
