@@ -1,7 +1,10 @@
 import { Camera, CameraView, scanFromURLAsync } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
+import { waitForModalDismissal } from './modalDismissal';
+
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+const PICKER_DISMISSAL_MS = 500;
 
 // On Android `data` is a lossy display value, and an absent field arrives as the string 'null'.
 function getPayload({ raw, data }) {
@@ -34,6 +37,8 @@ export const scanner = {
 
   async scanImage(uri) {
     const barcodes = await scanFromURLAsync(uri, SCANNER_SETTINGS.barcodeTypes);
+    // Several codes open a dialog, and the picker resolves before its closing animation ends.
+    if (barcodes.length > 1) await waitForModalDismissal(PICKER_DISMISSAL_MS);
     return barcodes.map(getPayload);
   },
 };

@@ -18,6 +18,7 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 const WIFI_PAYLOAD = 'WIFI:T:WPA;S:Attic;P:lantern77;;';
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.useRealTimers());
 
 describe.each([
   ['an Android barcode with a display value', { data: 'Attic lantern77', raw: WIFI_PAYLOAD }],
@@ -48,6 +49,29 @@ test('a dismissed image picker yields null', async () => {
 test('the browser rejects a non-web scheme', async () => {
   await expect(browser.openUrl('intent://example.org')).rejects.toThrow('http or https');
   expect(openBrowserAsync).not.toHaveBeenCalled();
+});
+
+test('on iOS the browser opens only after a closing dialog is gone', async () => {
+  jest.useFakeTimers();
+  browser.openUrl('https://example.org');
+
+  await jest.advanceTimersByTimeAsync(100);
+  expect(openBrowserAsync).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://example.org');
+});
+
+test.each([
+  [1, 0],
+  [2, 500],
+])('on iOS an image with %i codes is reported after %i ms', async (codeCount, expectedMs) => {
+  jest.useFakeTimers({ now: 0 });
+  scanFromURLAsync.mockResolvedValue(Array(codeCount).fill({ data: WIFI_PAYLOAD }));
+
+  const elapsedMs = scanner.scanImage('file:///code.png').then(() => Date.now());
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(await elapsedMs).toBe(expectedMs);
 });
 
 test('reachability polling is disabled', () => {
