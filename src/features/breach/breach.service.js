@@ -3,7 +3,8 @@ import { createBreachClient } from '@/lib/api/breachClient';
 
 export function createBreachService({ services, resolve }) {
   const { breachClientHeaders, crypto, endpoints, network } = services;
-  const { consumeCheck, refundCheck } = resolve(createUsageStore).getState();
+  const usageStore = resolve(createUsageStore);
+  const { consumeCheck, refundCheck } = usageStore.getState();
   const client = createBreachClient({
     baseUrl: endpoints.breachApiUrl,
     headers: breachClientHeaders,
@@ -17,12 +18,13 @@ export function createBreachService({ services, resolve }) {
     async checkPassword(password) {
       if (await network.isOffline()) return { status: 'unavailable' };
       if (!consumeCheck()) return { status: 'limitReached' };
+      const countedDate = usageStore.getState().date;
 
       try {
         const count = await client.fetchBreachCount(await crypto.hashSha1(password));
         return { status: 'answered', count, checkedAt: new Date().toISOString() };
       } catch {
-        refundCheck();
+        refundCheck(countedDate);
         return { status: 'unavailable' };
       }
     },

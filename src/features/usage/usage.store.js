@@ -28,23 +28,23 @@ export function createUsageStore({ services: { storage }, resolve }) {
         if (counter?.date === getLocalDate()) set(counter);
       },
 
-      resetIfNewDay() {
+      resetCountIfNewDay() {
         const date = getLocalDate();
         if (date !== get().date) set({ date, count: 0 });
       },
 
       /** Counts one check and returns true, or returns false at the daily limit. */
       consumeCheck() {
-        get().resetIfNewDay();
+        get().resetCountIfNewDay();
         const limit = DAILY_LIMITS[planStore.getState().refreshTier()];
         if (get().count >= limit) return false;
         saveCount(get().count + 1);
         return true;
       },
 
-      /** Reverses `consumeCheck` for a check that produced no answer. */
-      refundCheck() {
-        saveCount(Math.max(0, get().count - 1));
+      /** Reverses a `consumeCheck` made on `countedDate`, unless the count has since been reset. */
+      refundCheck(countedDate) {
+        if (countedDate === get().date) saveCount(Math.max(0, get().count - 1));
       },
     };
   });

@@ -53,7 +53,7 @@ test('local midnight resets the count', () => {
 test('a refund frees one check', () => {
   const container = createContainer(createTestServices());
   countAdmittedChecks(container, 10);
-  container.resolve(createUsageStore).getState().refundCheck();
+  container.resolve(createUsageStore).getState().refundCheck('2027-03-10');
 
   expect(countAdmittedChecks(container, 20)).toBe(1);
 });

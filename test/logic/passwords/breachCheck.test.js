@@ -93,6 +93,20 @@ test('a check without an answer is refunded', async () => {
   expect(getUsageCount()).toBe(0);
 });
 
+test("a check that fails after midnight is not refunded from the new day's count", async () => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate'],
+    now: new Date(2027, 2, 10, 23, 59, 59),
+  });
+  handleRequest = (response) => {
+    jest.advanceTimersByTime(2000);
+    container.resolve(createUsageStore).getState().consumeCheck();
+    response.destroy();
+  };
+  await checkPassword('password');
+  expect(getUsageCount()).toBe(1);
+});
+
 test('a request times out after 8 s', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   handleRequest = () => jest.advanceTimersByTime(8000);

@@ -10,11 +10,11 @@ import { createUsageStore } from '../usage.store';
 
 export function useAllowance() {
   const { tier } = usePlan();
-  const { count, date, resetIfNewDay } = useFeatureStore(createUsageStore);
+  const { count, date, resetCountIfNewDay } = useFeatureStore(createUsageStore);
   const limit = DAILY_LIMITS[tier];
   const resetAt = addDays(parseISO(date), 1).getTime();
 
-  useDeadline(resetAt, resetIfNewDay);
+  useDeadline(resetAt, resetCountIfNewDay);
 
   return { count, limit, resetAt, tier, isExhausted: count >= limit };
 }
