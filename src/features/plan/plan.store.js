@@ -5,7 +5,7 @@ import { FREE_ENTITLEMENT } from '@/services/billing';
 
 export const DAILY_LIMITS = { free: 10, premium: 100 };
 
-export function getActiveTier({ tier, expiresAt }) {
+function getActiveTier({ tier, expiresAt }) {
   const isExpired = expiresAt !== null && Date.parse(expiresAt) <= Date.now();
   return isExpired ? 'free' : tier;
 }

@@ -22,7 +22,12 @@ function toBackendError(error) {
 }
 
 export function createBackendClient({ baseUrl, queryClient }) {
-  const httpClient = createAxios({ baseURL: baseUrl });
+  const httpClient = createAxios({
+    baseURL: baseUrl,
+    // The system's HTTP cache and cookie store outlive a wipe.
+    headers: { 'Cache-Control': 'no-store' },
+    withCredentials: false,
+  });
 
   async function sendRequest(path, body, headers) {
     if (!baseUrl) throw new BackendError('unconfigured');

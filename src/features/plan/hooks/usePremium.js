@@ -21,7 +21,7 @@ export function usePremium() {
     {
       mutationFn: (productId) => purchaseProduct(productId),
       onMutate: () => setOutcome(null),
-      onSuccess: (tier) => setOutcome(tier === 'premium' ? null : 'cancelled'),
+      onSuccess: (tier) => setOutcome(tier === 'premium' ? null : 'canceled'),
       onError: () => setOutcome('purchaseFailed'),
     },
     queryClient,
