@@ -3,8 +3,12 @@ import { createWorkletRuntime, scheduleOnRN, scheduleOnRuntime } from 'react-nat
 let timerRuntime;
 
 function startWorkletTimer(onTimeout, delayMs) {
-  'worklet';
-  setTimeout(() => scheduleOnRN(onTimeout), delayMs);
+  timerRuntime ??= createWorkletRuntime({ name: 'timer' });
+  // A worklet at module level would load the library, and start its UI runtime, at launch.
+  scheduleOnRuntime(timerRuntime, () => {
+    'worklet';
+    setTimeout(() => scheduleOnRN(onTimeout), delayMs);
+  });
 }
 
 // Android pauses React Native's timers in the background. A worklet runtime has its own thread.
@@ -13,12 +17,9 @@ export const backgroundTimer = {
   schedule(callback, delayMs) {
     let isCanceled = false;
 
-    function handleTimeout() {
+    startWorkletTimer(() => {
       if (!isCanceled) callback();
-    }
-
-    timerRuntime ??= createWorkletRuntime({ name: 'timer' });
-    scheduleOnRuntime(timerRuntime, startWorkletTimer, handleTimeout, delayMs);
+    }, delayMs);
 
     return () => {
       isCanceled = true;
