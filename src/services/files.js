@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 // expo-image-picker copies each chosen image into this cache subdirectory.
 const IMAGE_CACHE_DIRECTORY = 'ImagePicker';
 
-function deleteIfExists(entry) {
+function deleteEntryIfExists(entry) {
   if (entry.exists) entry.delete();
 }
 
@@ -14,6 +14,7 @@ export const files = {
   },
   hasFile: async (fileName) => new File(Paths.document, fileName).exists,
   writeText: async (fileName, text) => new File(Paths.document, fileName).write(text),
-  removeFile: async (fileName) => deleteIfExists(new File(Paths.document, fileName)),
-  clearImageCache: async () => deleteIfExists(new Directory(Paths.cache, IMAGE_CACHE_DIRECTORY)),
+  removeFile: async (fileName) => deleteEntryIfExists(new File(Paths.document, fileName)),
+  clearImageCache: async () =>
+    deleteEntryIfExists(new Directory(Paths.cache, IMAGE_CACHE_DIRECTORY)),
 };

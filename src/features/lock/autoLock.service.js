@@ -14,7 +14,7 @@ export function createAutoLockService({ services: { appState }, resolve }) {
   const lockStore = resolve(createLockStore);
   let backgroundStart = null;
 
-  function promptIfPending() {
+  function openPendingPrompt() {
     const { isPromptPending, unlockWithBiometrics } = lockStore.getState();
     if (isPromptPending && appState.getState() === 'active') unlockWithBiometrics();
   }
@@ -44,14 +44,14 @@ export function createAutoLockService({ services: { appState }, resolve }) {
   function handleAppStateChange(state) {
     if (state === 'background') handleBackground();
     if (state === 'active') handleForeground();
-    promptIfPending();
+    openPendingPrompt();
   }
 
   return {
     /** Returns a function that stops the service. */
     start() {
       const unsubscribeFromAppState = appState.subscribe(handleAppStateChange);
-      const unsubscribeFromStore = lockStore.subscribe(promptIfPending);
+      const unsubscribeFromStore = lockStore.subscribe(openPendingPrompt);
       return () => {
         unsubscribeFromAppState();
         unsubscribeFromStore();

@@ -35,18 +35,18 @@ export function useGenerator() {
   });
 
   function checkBreach() {
-    recording.recordNow();
+    recording.recordCurrentPassword();
     breach.checkPassword(password);
   }
 
   function copyPassword() {
-    recording.recordNow();
+    recording.recordCurrentPassword();
     setCopiedPassword(password);
     copyToClipboard(password);
   }
 
   function requestSave() {
-    recording.recordNow();
+    recording.recordCurrentPassword();
     saveDialog.openDialog('');
   }
 

@@ -8,7 +8,7 @@ const SETTLE_DELAY_MS = 2000;
 
 /**
  * Adds `password` to the history once it has stayed unchanged for SETTLE_DELAY_MS with `isPaused`
- * false. `recordNow` is for a password that is used sooner.
+ * false. `recordCurrentPassword` is for a password that is used sooner.
  */
 export function usePasswordRecording(password, isPaused) {
   const recordPassword = useFeatureStore(
@@ -18,7 +18,7 @@ export function usePasswordRecording(password, isPaused) {
   const [hasFailed, setHasFailed] = useState(false);
   const timerIdRef = useRef(null);
 
-  const recordNow = useCallback(() => {
+  const recordCurrentPassword = useCallback(() => {
     clearTimeout(timerIdRef.current);
     recordPassword(password).then(
       () => setHasFailed(false),
@@ -28,9 +28,9 @@ export function usePasswordRecording(password, isPaused) {
 
   useEffect(() => {
     if (isPaused) return undefined;
-    timerIdRef.current = setTimeout(recordNow, SETTLE_DELAY_MS);
+    timerIdRef.current = setTimeout(recordCurrentPassword, SETTLE_DELAY_MS);
     return () => clearTimeout(timerIdRef.current);
-  }, [isPaused, recordNow]);
+  }, [isPaused, recordCurrentPassword]);
 
-  return { hasFailed, recordNow };
+  return { hasFailed, recordCurrentPassword };
 }

@@ -39,7 +39,7 @@ export function usePinScreen(requestedAction) {
     closeScreen();
   }
 
-  async function verifyAndContinue(pin) {
+  async function submitCurrentPin(pin) {
     if (!(await lock.verifyPin(pin))) return false;
     if (action === 'changePin') setIsChoosingPin(true);
     else await applySetting();
@@ -60,7 +60,7 @@ export function usePinScreen(requestedAction) {
 
   return {
     action,
-    currentPinPrompt: useCurrentPinPrompt(verifyAndContinue),
+    currentPinPrompt: useCurrentPinPrompt(submitCurrentPin),
     forgotPin: useForgotPin(startPinReset),
     isChoosingPin,
     newPinPrompt: useNewPinPrompt(handlePinSaved),
