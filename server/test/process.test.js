@@ -19,11 +19,6 @@ function startProcesses(processCount) {
   return Promise.all(attempts);
 }
 
-/** On an overloaded machine, a request can time out waiting for a pooled connection. */
-function postLookupWithRetry(install) {
-  return install.post('/threat/url').retry(5, (error, response) => response?.status === 503);
-}
-
 async function isRefusingConnections(serverUrl) {
   try {
     await supertest(serverUrl).get('/health');
@@ -48,12 +43,13 @@ afterEach(async () => {
 });
 
 test('500 concurrent calls for one install across two processes admit exactly 100', async () => {
+  delete settings.RATE_LIMIT_PER_MINUTE;
   const [firstServer, secondServer] = await startProcesses(2);
   const firstClient = await createPremiumInstall(firstServer.url);
   const clients = [firstClient, createInstall(secondServer.url, firstClient)];
 
   const responses = await Promise.all(
-    Array.from({ length: 500 }, (_, index) => postLookupWithRetry(clients[index % 2])),
+    Array.from({ length: 500 }, (_, index) => clients[index % 2].post('/threat/url')),
   );
 
   const statuses = responses.map(({ status }) => status).sort();

@@ -1,6 +1,7 @@
 import { Op, QueryTypes, Sequelize } from 'sequelize';
 
 import { DatabaseUnavailableError } from '../errors.js';
+import { createIncrementBatcher } from './incrementBatcher.js';
 import { defineModels } from './models.js';
 
 export const POOL_SIZE = 10;
@@ -10,11 +11,13 @@ const ACQUIRE_TIMEOUT_MS = 3_000;
 const DELETE_BATCH_SIZE = 5_000;
 
 // One statement checks and increments, so concurrent requests cannot exceed the limit.
-export const INCREMENT_USAGE_SQL = `
-  INSERT INTO usage_rows (install_id, day, count) VALUES ($1, $2, 1)
+// ORDER BY gives every statement the same lock order, which prevents deadlocks.
+const INCREMENT_COUNTS_SQL = `
+  INSERT INTO usage_rows (install_id, day, count)
+  SELECT install_id, $2, 1 FROM unnest($1::uuid[]) AS install_id ORDER BY install_id
   ON CONFLICT (install_id, day) DO UPDATE SET count = usage_rows.count + 1
   WHERE usage_rows.count < $3
-  RETURNING count`;
+  RETURNING install_id, count`;
 
 function wrapDatabaseErrors(operation) {
   return async (...parameters) => {
@@ -48,13 +51,12 @@ export function createStore(databaseUrl) {
   });
   const { UsageRow, DeletionRequest } = defineModels(sequelize);
 
-  /** Returns the new count, or null if the count already is `limit` or more. */
-  async function incrementUsage(installId, day, limit) {
-    const [row] = await sequelize.query(INCREMENT_USAGE_SQL, {
-      bind: [installId, day, limit],
+  async function incrementCounts(installIds, day, limit) {
+    const rows = await sequelize.query(INCREMENT_COUNTS_SQL, {
+      bind: [installIds, day, limit],
       type: QueryTypes.SELECT,
     });
-    return row?.count ?? null;
+    return new Map(rows.map((row) => [row.install_id, row.count]));
   }
 
   async function decrementUsage(installId, day) {
@@ -74,7 +76,7 @@ export function createStore(databaseUrl) {
   }
 
   return {
-    incrementUsage: wrapDatabaseErrors(incrementUsage),
+    incrementUsage: createIncrementBatcher(wrapDatabaseErrors(incrementCounts)),
     decrementUsage: wrapDatabaseErrors(decrementUsage),
     deleteInstallData: wrapDatabaseErrors(deleteInstallData),
     deleteRowsBefore: wrapDatabaseErrors(deleteRowsBefore),
