@@ -31,8 +31,9 @@ export class DailyLimitError extends ApiError {
 export class ProviderError extends ApiError {
   name = 'ProviderError';
 
-  constructor(providerName, reason) {
+  constructor(providerName, reason, providerStatus) {
     super(502, 'provider_failed', `The ${providerName} request failed: ${reason}.`);
+    this.providerStatus = providerStatus;
   }
 }
 

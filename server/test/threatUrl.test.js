@@ -50,6 +50,14 @@ test('keeps the query string of a URL inside the uri parameter', async () => {
   expect(backend.provider.requests[0].query.uri).toBe(urlWithQuery);
 });
 
+test("keeps the longest accepted URL within Google's 16 KB request limit", async () => {
+  const longUrl = `${url}${'(!~)'.repeat(1_975)}`;
+
+  await install.post('/threat/url', { url: longUrl }).expect(200);
+
+  expect(backend.provider.requests[0].query.uri).toBe(longUrl);
+});
+
 test('removes userinfo and fragment before the lookup', async () => {
   await install.post('/threat/url', { url: 'https://ann:secret@example.test/a?b=c#token' });
 

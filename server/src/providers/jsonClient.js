@@ -36,7 +36,7 @@ export function createJsonClient({ providerName, baseUrl, headers, timeoutMs, pa
 
   return async function requestJson(options) {
     const { status, text } = await sendRequest(options);
-    if (status !== 200) throw new ProviderError(providerName, `status ${status}`);
+    if (status !== 200) throw new ProviderError(providerName, `status ${status}`, status);
     try {
       return parseReply(JSON.parse(text));
     } catch {
