@@ -1,15 +1,31 @@
 import { createPublicKey } from 'node:crypto';
+import { isIP } from 'node:net';
 
 import { number, object, string } from 'yup';
 
-const MAX_PORT = 65_535;
+import { hasProtocol, isHttpUrl } from './urls.js';
 
-function hasProtocol(url, protocols) {
-  return protocols.includes(URL.parse(url)?.protocol);
+const MAX_PORT = 65_535;
+const NAMED_SUBNETS = ['loopback', 'linklocal', 'uniquelocal'];
+const UNESCAPED_PERCENT_SIGN = /%(?![\da-f]{2})/i;
+
+function isPostgresUrl(url) {
+  return hasProtocol(url, ['postgres:', 'postgresql:']) && !UNESCAPED_PERCENT_SIGN.test(url);
 }
 
-function isHttpUrl(url) {
-  return hasProtocol(url, ['http:', 'https:']);
+/** Rejects userinfo, a query and a fragment, which the provider client would not send. */
+function isBaseUrl(url, pathPattern) {
+  if (!isHttpUrl(url)) return false;
+  const { href, origin, pathname } = new URL(url);
+  return href === origin + pathname && pathPattern.test(pathname);
+}
+
+// Express would read a hop count such as "1" as the address 0.0.0.1, and trust no proxy.
+function isProxyList(list) {
+  return list
+    .split(',')
+    .map((entry) => entry.trim())
+    .every((entry) => NAMED_SUBNETS.includes(entry) || isIP(entry.split('/')[0]) !== 0);
 }
 
 function isP256PublicKey(pem) {
@@ -39,30 +55,33 @@ function createIntegerSchema() {
 }
 
 const environmentSchema = object({
-  DATABASE_URL: createStringSchema('a postgres:// URL', (url) =>
-    hasProtocol(url, ['postgres:', 'postgresql:']),
-  ).required('DATABASE_URL is required'),
+  DATABASE_URL: createStringSchema('a percent-encoded postgres:// URL', isPostgresUrl).required(
+    'DATABASE_URL is required',
+  ),
   PORT: createIntegerSchema().min(0).max(MAX_PORT).default(3000),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema().min(1).default(600),
-  TRUST_PROXY: string().default('loopback, linklocal, uniquelocal'),
+  TRUST_PROXY: createStringSchema(
+    'a comma-separated list of addresses or subnets',
+    isProxyList,
+  ).default(NAMED_SUBNETS.join(', ')),
   ENTITLEMENT_PUBLIC_KEY: createStringSchema('a P-256 public key in PEM format', isP256PublicKey)
     // Many hosts accept only single-line environment variables.
     .transform((pem) => pem.replaceAll('\\n', '\n')),
   WEB_RISK_API_KEY: string().trim(),
-  WEB_RISK_BASE_URL: createStringSchema(
-    'an http(s) origin',
-    (url) => isHttpUrl(url) && new URL(url).pathname === '/',
+  WEB_RISK_BASE_URL: createStringSchema('an http(s) origin', (url) =>
+    isBaseUrl(url, /^\/$/),
   ).default('https://webrisk.googleapis.com'),
-  AI_BASE_URL: createStringSchema(
-    'an http(s) URL that ends in /v1',
-    (url) => isHttpUrl(url) && /\/v1\/?$/.test(url),
+  AI_BASE_URL: createStringSchema('an http(s) URL that ends in /v1 and has no credentials', (url) =>
+    isBaseUrl(url, /\/v1\/?$/),
   ),
-  AI_MODEL: string().when('AI_BASE_URL', {
-    is: Boolean,
-    then: (schema) => schema.required('AI_MODEL is required when AI_BASE_URL is set'),
-  }),
+  AI_MODEL: string()
+    .trim()
+    .when('AI_BASE_URL', {
+      is: Boolean,
+      then: (schema) => schema.required('AI_MODEL is required when AI_BASE_URL is set'),
+    }),
   AI_API_KEY: string().trim(),
-  AI_REASONING_EFFORT: string(),
+  AI_REASONING_EFFORT: string().trim(),
 });
 
 function validateEnvironment(environment) {

@@ -29,6 +29,9 @@ async function drainConnections(httpServer) {
  * runs before the API's own.
  */
 export async function startServer({ config, logger, host, middleware = [] }) {
+  if ((config.webRisk || config.ai) && !config.entitlementPublicKey) {
+    logger.warn('Lookups are disabled, because ENTITLEMENT_PUBLIC_KEY is not set');
+  }
   await runMigrations(config.databaseUrl);
 
   const store = createStore(config.databaseUrl);

@@ -48,6 +48,9 @@ test('ENTITLEMENT_PUBLIC_KEY may have escaped line breaks', () => {
 test.each([
   ['DATABASE_URL', 'missing', undefined],
   ['DATABASE_URL', 'for MySQL', 'mysql://database.test/hookless'],
+  ['DATABASE_URL', 'not percent-encoded', 'postgres://hookless:50%off@database.test/hookless'],
+  ['TRUST_PROXY', 'a hop count', '1'],
+  ['TRUST_PROXY', 'a boolean', 'true'],
   ['PORT', 'not a number', 'http'],
   ['PORT', 'out of range', '65536'],
   ['RATE_LIMIT_PER_MINUTE', 'zero', '0'],
@@ -56,8 +59,15 @@ test.each([
   ['ENTITLEMENT_PUBLIC_KEY', 'on another curve', generatePemKeyPair('P-384').publicKey],
   ['WEB_RISK_BASE_URL', 'not an origin', 'https://webrisk.test/v1'],
   ['AI_BASE_URL', 'missing /v1', 'https://ai.test'],
+  ['AI_BASE_URL', 'a URL with credentials', 'https://user:password@ai.test/v1'],
 ])('names %s when it is %s', (name, _, value) => {
   expect(() => loadConfig({ DATABASE_URL, AI_MODEL: 'model', [name]: value })).toThrow(name);
+});
+
+test('TRUST_PROXY accepts named subnets, addresses and CIDR ranges', () => {
+  const proxyList = 'loopback, 192.0.2.1,2001:db8::/32';
+
+  expect(loadConfig({ DATABASE_URL, TRUST_PROXY: proxyList }).trustProxy).toBe(proxyList);
 });
 
 test('AI_BASE_URL requires AI_MODEL', () => {
@@ -68,6 +78,8 @@ test('AI_BASE_URL requires AI_MODEL', () => {
 
 test('the error lists every invalid setting and no value', () => {
   expect(() => loadConfig({ DATABASE_URL: 'secret', PORT: 'secret' })).toThrow(
-    new Error('Invalid settings: DATABASE_URL must be a postgres:// URL; PORT must be an integer.'),
+    new Error(
+      'Invalid settings: DATABASE_URL must be a percent-encoded postgres:// URL; PORT must be an integer.',
+    ),
   );
 });

@@ -98,3 +98,9 @@ test.each([
 
   expect(response.body.error.code).toBe('not_configured');
 });
+
+test('startup warns when a provider is set without ENTITLEMENT_PUBLIC_KEY', async () => {
+  await backend.startInstance({ ENTITLEMENT_PUBLIC_KEY: '' });
+
+  expect(backend.logLines.join('')).toContain('ENTITLEMENT_PUBLIC_KEY is not set');
+});

@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 
 import { ApiError } from '../errors.js';
+import { isHttpUrl } from '../urls.js';
 
 const MAX_TEXT_LENGTH = 2_000;
 // Web Risk takes the URL in a query string, and Google limits the size of a request line.
@@ -24,9 +25,7 @@ const installIdSchema = createStringSchema().uuid(({ path }) => `${path} must be
 const installIdHeaderSchema = installIdSchema.label('X-Install-Id');
 
 const urlSchema = createStringSchema()
-  .test('protocol', 'url must be an http or https URL.', (url) =>
-    ['http:', 'https:'].includes(URL.parse(url)?.protocol),
-  )
+  .test('protocol', 'url must be an http or https URL.', isHttpUrl)
   .test(
     'length',
     `url must be at most ${MAX_ENCODED_URL_LENGTH} bytes when percent-encoded.`,
