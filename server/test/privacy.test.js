@@ -19,6 +19,11 @@ async function sendLookups() {
   await install.post('/ai/sms', SECRET_FIELDS);
 }
 
+function logError(error) {
+  const logger = createLogger({ destination: { write: (line) => backend.logLines.push(line) } });
+  logger.error({ error }, 'Request failed');
+}
+
 function findSecrets(text) {
   return [SECRET, install.token, WEB_RISK_API_KEY, AI_API_KEY].filter((secret) =>
     text.includes(secret),
@@ -75,13 +80,20 @@ test.each([
 });
 
 test('an unexpected error is logged with its stack and without its message or properties', () => {
-  const logger = createLogger({ destination: { write: (line) => backend.logLines.push(line) } });
   const error = Object.assign(new TypeError(`Invalid URL\n${SECRET}`), { input: SECRET });
 
-  logger.error({ error }, 'Request failed');
+  logError(error);
 
   expectNoSecretInLog();
   expect(JSON.parse(backend.logLines[0]).error.stack).toContain('privacy.test.js');
+});
+
+test('an error whose message was replaced is logged without its original message', () => {
+  const error = Object.assign(new Error('Replaced'), { stack: new Error(SECRET).stack });
+
+  logError(error);
+
+  expectNoSecretInLog();
 });
 
 test('the database holds no secret after lookups', async () => {
