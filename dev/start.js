@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
+
+import { config as loadEnvFile } from 'dotenv';
 
 import { waitForShutdownSignal } from '../server/src/shutdownSignal.js';
 import { startBackend } from './launcher/backend.js';
@@ -44,7 +45,8 @@ async function runServices() {
   return expo.exitCode;
 }
 
-if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
+// Node 20's process.loadEnvFile drops the setting that follows a line of spaces.
+loadEnvFile({ path: ENV_FILE_PATH });
 
 const shutdownRequest = Promise.race([waitForShutdownSignal(), waitForParentExit()]);
 try {

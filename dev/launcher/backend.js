@@ -19,13 +19,14 @@ The server is not started. Free features work, and premium lookups are skipped.
 /** Starts the dev server, or explains the problem and returns null if PostgreSQL is unusable. */
 export async function startBackend() {
   const databaseUrl = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
-  const config = loadConfig({ ...process.env, DATABASE_URL: databaseUrl });
+  // Validates the address before it is used. startDevServer validates the other settings.
+  const { port: defaultPort } = loadConfig({ DATABASE_URL: databaseUrl });
   try {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
     printDatabaseHelp(databaseUrl, error);
     return null;
   }
-  const port = await selectPort('PORT', config.port);
+  const port = await selectPort('PORT', defaultPort);
   return startDevServer({ port, databaseUrl, environment: process.env });
 }
