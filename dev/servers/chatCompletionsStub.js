@@ -17,14 +17,23 @@ function findRequestError({ model, messages, stream, response_format: responseFo
   return null;
 }
 
-function createCompletion(request, response) {
+/** The server sends `{message}` as JSON, whose escapes would hide keywords from the patterns. */
+function getMessageText(content) {
+  try {
+    return JSON.parse(content).message;
+  } catch {
+    return content;
+  }
+}
+
+function sendCompletion(request, response) {
   const message = findRequestError(request.body);
   if (message) {
     response.status(400).json({ error: { message, type: 'invalid_request_error', code: 400 } });
     return;
   }
   const { model, messages } = request.body;
-  const content = JSON.stringify(createStandInAnalysis(messages.at(-1).content));
+  const content = JSON.stringify(createStandInAnalysis(getMessageText(messages.at(-1).content)));
   response.json({
     id: `chatcmpl-${randomUUID()}`,
     object: 'chat.completion',
@@ -36,6 +45,6 @@ function createCompletion(request, response) {
 /** Starts a stand-in for a chat completions server. `url` is an origin; the API is under /v1. */
 export async function startChatCompletionsStub({ port, host } = {}) {
   const app = express();
-  app.post('/v1/chat/completions', express.json(), createCompletion);
+  app.post('/v1/chat/completions', express.json(), sendCompletion);
   return startHttpServer(app, { port, host });
 }

@@ -49,6 +49,12 @@ describe.each(['devServer', 'backendStub'])('%s', (serverName) => {
     });
   });
 
+  test('finds keywords after a bracket or a line break', async () => {
+    const response = await install.post('/ai/sms', { text: '[Urgent]\nPay here' });
+
+    expect(response.body.reasons).toHaveLength(2);
+  });
+
   test('rejects a lookup without a token', async () => {
     const response = await install.post('/threat/url').unset('Authorization').expect(401);
 
