@@ -33,7 +33,7 @@ const SCREENS = {
     await enterPin(page, WRONG_PIN, 5);
     await page.getByRole('timer').waitFor();
   },
-  'the Forgot PIN dialog': async (page) => {
+  'the Forgot PIN screen': async (page) => {
     await openLockScreen(page);
     await getButton(page, 'Forgot PIN').click();
     await getButton(page, 'Set a new PIN').waitFor();

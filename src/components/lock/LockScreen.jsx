@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { WipeDialog } from '@/components/privacy/WipeDialog';
 
-import { ForgotPin } from './ForgotPin';
+import { ForgotPinScreen } from './ForgotPinScreen';
 import { PinPrompt } from './PinPrompt';
 import { FailureScreen, ProgressScreen } from './StatusScreens';
 
@@ -44,6 +44,8 @@ export function LockScreen({ lockScreen }) {
     );
   }
 
+  if (forgotPin.isScreenOpen) return <ForgotPinScreen forgotPin={forgotPin} />;
+
   return (
     <Screen key={status}>
       <PinPrompt hint={t('locked.hint')} title={t('locked.title')} {...lockScreen.currentPinPrompt}>
@@ -57,7 +59,12 @@ export function LockScreen({ lockScreen }) {
               variant="secondary"
             />
           )}
-          <ForgotPin forgotPin={forgotPin} />
+          <Button
+            isSmall
+            label={t('forgot.action')}
+            onPress={forgotPin.openScreen}
+            variant="quiet"
+          />
         </View>
       </PinPrompt>
     </Screen>

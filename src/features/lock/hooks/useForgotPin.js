@@ -18,20 +18,14 @@ export function useForgotPin(startPinReset) {
     setStatus((await startPinReset()) ? 'closed' : 'failed');
   }
 
-  function continueToWipe() {
-    setStatus('closed');
-    wipe.openDialog();
-  }
-
   return {
     canUseBiometrics: biometricEnabled && isBiometricsAvailable === true,
     hasFailed: status === 'failed',
-    isDialogOpen: status !== 'closed',
+    isScreenOpen: status !== 'closed',
     isPrompting: status === 'prompting',
     wipe,
-    closeDialog: () => setStatus('closed'),
-    continueToWipe,
-    openDialog: () => setStatus('open'),
+    closeScreen: () => setStatus('closed'),
+    openScreen: () => setStatus('open'),
     resetWithBiometrics,
   };
 }
