@@ -6,6 +6,7 @@ import { App } from '@/App';
 
 import { BillingControls } from './billing/BillingControls';
 import { createLocalBilling } from './billing/localBilling';
+import './browser/coveredScreens.css';
 import { PreviewFrame } from './components/PreviewFrame';
 
 // Each set is required lazily, because its libraries throw when loaded on the other platform.

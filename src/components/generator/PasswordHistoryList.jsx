@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Notice } from '@/components/common/Notice';
-import { FocusedList } from '@/components/common/FocusedList';
+import { RecordList } from '@/components/common/RecordList';
 import { PremiumButton } from '@/components/premium/PremiumButton';
 import { SPACING } from '@/theme/layout';
 
@@ -13,10 +13,9 @@ export function PasswordHistoryList({ history }) {
   const { t } = useTranslation('generator', { keyPrefix: 'history' });
 
   return (
-    <FocusedList
+    <RecordList
       contentContainerStyle={styles.content}
       data={history.entries}
-      keyExtractor={(entry) => entry.id}
       ListHeaderComponent={
         <View style={styles.header}>
           {!history.isPremium && (

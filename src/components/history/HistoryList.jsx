@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
-import { FocusedList } from '@/components/common/FocusedList';
+import { RecordList } from '@/components/common/RecordList';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
 import { OptionPills } from '@/components/common/OptionPills';
 import { PremiumButton } from '@/components/premium/PremiumButton';
@@ -34,10 +34,9 @@ export function HistoryList({ history }) {
   const { t } = useTranslation('history');
 
   return (
-    <FocusedList
+    <RecordList
       contentContainerStyle={styles.content}
       data={history.records}
-      keyExtractor={(record) => record.id}
       ListEmptyComponent={
         <EmptyState
           icon="filter"

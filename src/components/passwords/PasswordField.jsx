@@ -5,8 +5,8 @@ import { Platform } from 'react-native';
 import { FormField } from '@/components/common/FormField';
 import { IconButton } from '@/components/common/IconButton';
 
-// Android keyboards learn what is typed into any other unmasked field.
-const SHOWN_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : undefined;
+// In an unmasked field, the default keyboard learns the text on Android and curls quotes on iOS.
+const SHOWN_KEYBOARD_TYPE = Platform.select({ android: 'visible-password', ios: 'ascii-capable' });
 
 export function PasswordField({ isProtected, ...fieldProps }) {
   const { t } = useTranslation('vault');

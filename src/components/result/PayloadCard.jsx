@@ -5,11 +5,12 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ExpandableText } from '@/components/common/ExpandableText';
 import { Section } from '@/components/common/Section';
+import { MASK } from '@/components/passwords/concealment';
 import { useScreenProtection } from '@/hooks/useScreenProtection';
 
 function SecretValue({ value }) {
   const isProtected = useScreenProtection();
-  return <ExpandableText text={isProtected ? value : '••••••••'} variant="mono" />;
+  return <ExpandableText text={isProtected ? value : MASK} variant="mono" />;
 }
 
 export function PayloadCard({ payload: { type, fields } }) {

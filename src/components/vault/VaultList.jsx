@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
 import { getInputConcealment } from '@/components/passwords/concealment';
-import { FocusedList } from '@/components/common/FocusedList';
+import { RecordList } from '@/components/common/RecordList';
 import { SPACING } from '@/theme/layout';
 
 import { VaultRow } from './VaultRow';
@@ -39,11 +39,10 @@ export function VaultList({ vault }) {
   const { t } = useTranslation('vault');
 
   return (
-    <FocusedList
+    <RecordList
       contentContainerStyle={styles.content}
       data={vault.matchingEntries}
       keyboardShouldPersistTaps="handled"
-      keyExtractor={(entry) => entry.id}
       ListEmptyComponent={
         <EmptyState
           icon="search"
