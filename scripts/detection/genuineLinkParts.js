@@ -74,6 +74,13 @@ export const PATH_TEMPLATES = parseWords(`
   /refill?rx={n7} /index.php?route=account/login /support /contact
 `);
 
+// Companies' own short links in texts. {name} is abbreviated here.
+export const SHORT_LINK_TEMPLATES = parseWords(`
+  {name}.io/{t6} {name}.io/{a1}/{t8} {name}.co/{t7} {name}.co/{a1}/{t6} {name}.in/{t6}
+  {name}.in/{u6}/{t7} {name}.in/{a1}/{t5} {a1}{n1}.{name}.in/{t8} {name}.ly/{t6} {name}.to/{t7}
+  {name}.app/{t8} {name}.uk/{t5} {name}.ai/{t6} {name}.tv/{t7} go.{name}.io/{t6}
+`);
+
 // Site builders that small businesses use, as scams do too.
 export const SITE_BUILDER_TEMPLATES = parseWords(`
   {name}.square.site {name}-{n6}.square.site {name}.wixsite.com/website {name}.wixsite.com/{name}

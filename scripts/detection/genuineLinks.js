@@ -4,6 +4,7 @@ import {
   PATH_TEMPLATES,
   PLATFORM_TEMPLATES,
   SERVICE_SUBDOMAINS,
+  SHORT_LINK_TEMPLATES,
   SITE_BUILDER_TEMPLATES,
   TRADE_WORDS,
 } from './genuineLinkParts.js';
@@ -20,6 +21,7 @@ const ALPHABET_BY_CODE = {
   u: DIGITS + UPPER_CASE,
   t: DIGITS + LOWER_CASE + UPPER_CASE,
 };
+const SHORT_NAME_LENGTHS = [3, 4, 5, 6];
 
 function generateBusinessName(random) {
   const words = [pickItem(NAME_WORDS, random), pickItem(TRADE_WORDS, random)];
@@ -49,6 +51,14 @@ export function generateServiceLink(host, random) {
 export function generateBusinessLink(random) {
   const domain = `${generateBusinessName(random)}.${pickItem(BUSINESS_SUFFIXES, random)}`;
   return generateServiceLink(domain, random);
+}
+
+/** Returns a link on an invented company's own short domain, such as "mplbn.io". */
+export function generateShortLink(random) {
+  const consonants = generateBusinessName(random).replace(/(?!^)[aeiou-]/g, '');
+  const name = consonants.slice(0, pickItem(SHORT_NAME_LENGTHS, random));
+  const template = pickItem(SHORT_LINK_TEMPLATES, random).replace('{name}', name);
+  return `https://${fillTemplate(template, random)}`;
 }
 
 /** Returns a link to the home page or to `path` of a site called `name` on a site builder. */

@@ -1,31 +1,34 @@
-import { analyzeLink, applyRules } from '../../src/lib/detection/link/analyzeLink.js';
+import { analyzeLink } from '../../src/lib/detection/link/analyzeLink.js';
 import { BASE_RULES } from '../../src/lib/detection/link/rules.js';
 import { validateInput } from '../../src/lib/detection/validation.js';
-import { getVerdict, sumWeights } from '../../src/lib/detection/verdict.js';
+import { sumWeights } from '../../src/lib/detection/verdict.js';
 import { readLinkRows } from './linkData.js';
+import { countOutcome } from './outcome.js';
 
+const BASE_RULE_CODES = new Set(BASE_RULES.map(({ code }) => code));
 const TITLE_BY_GROUP = {
   phishing: 'Phishing links',
   legitimate: 'Legitimate links',
   everyday: 'Everyday links',
 };
 
-function evaluateRow({ group, source, url, link }) {
-  const isRefused = link === null || validateInput('url', url).error !== undefined;
-  const [verdict, baseVerdict] = isRefused
-    ? ['safe', 'safe']
-    : [analyzeLink(url), applyRules(BASE_RULES, link)].map(({ findings }) =>
-        getVerdict(sumWeights(findings)),
-      );
+/** Returns the score that the base rules alone give the analyzeLink result. */
+export function sumBaseLinkWeights({ findings }) {
+  return sumWeights(findings.filter(({ code }) => BASE_RULE_CODES.has(code)));
+}
+
+function scoreLink(url) {
+  const analysis = analyzeLink(url);
+  if (analysis.error || validateInput('url', url).error) return null;
+  return { score: sumWeights(analysis.findings), baseRulesScore: sumBaseLinkWeights(analysis) };
+}
+
+function evaluateRow({ group, source, url }) {
   return {
     group: TITLE_BY_GROUP[group],
     // The everyday sources have about 15 rows each, too few for a rate.
     source: group === 'everyday' ? 'model-written' : source,
-    rowCount: 1,
-    flaggedCount: Number(verdict !== 'safe'),
-    dangerousCount: Number(verdict === 'dangerous'),
-    refusedCount: Number(isRefused),
-    baseRulesFlaggedCount: Number(baseVerdict !== 'safe'),
+    ...countOutcome(scoreLink(url)),
   };
 }
 

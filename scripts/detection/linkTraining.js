@@ -15,6 +15,7 @@ import {
   generateBusinessLink,
   generatePlatformLink,
   generateServiceLink,
+  generateShortLink,
   generateSiteBuilderLink,
 } from './genuineLinks.js';
 import { readLinkRows } from './linkData.js';
@@ -27,13 +28,19 @@ const WEIGHTS_URL = new URL('../../src/lib/detection/link/weights.generated.js',
 const SEED = 7;
 const SPELLING_OPTIONS = { bucketCount: 16_381, epochCount: 3, learningRate: 0.25 };
 const RANDOM_WORDS_PER_WORD = 5;
-const LINK_OPTIONS = { bucketCount: 146_989, epochCount: 5, learningRate: 0.1 };
+const LINK_OPTIONS = {
+  bucketCount: 196_613,
+  epochCount: 14,
+  learningRate: 0.045,
+  dropoutRate: 0.15,
+};
 // Less than 1, because the model is used where false alarms are rare.
 const PHISHING_SAMPLE_WEIGHT = 0.4;
 
 const SERVICE_LINK_SHARE = 0.3;
 const BUSINESS_LINK_COUNT = 3000;
 const PLATFORM_LINK_COUNT = 1200;
+const SHORT_LINK_COUNT = 300;
 const SITE_BUILDER_LINK_COUNT = 2000;
 const WORD_LIKE_LABEL = /^[a-z-]{11,}$/;
 const SHORT_PATH = /^\/[a-z-]+(?:\.html|\/)?$/;
@@ -69,6 +76,7 @@ function generateGenuineRows(legitimateRows, random) {
       .map(({ site }) => generateServiceLink(site, random)),
     ...Array.from({ length: BUSINESS_LINK_COUNT }, () => generateBusinessLink(random)),
     ...Array.from({ length: PLATFORM_LINK_COUNT }, () => generatePlatformLink(random)),
+    ...Array.from({ length: SHORT_LINK_COUNT }, () => generateShortLink(random)),
     ...Array.from({ length: SITE_BUILDER_LINK_COUNT }, () =>
       generateSiteBuilderLink(pickItem(labels, random), pickItem(paths, random), random),
     ),
@@ -100,7 +108,7 @@ function fitLinkModel(examples) {
   );
 }
 
-/** Returns the log-odds at which rules and model flag FALSE_ALARM_RATE of unseen honest links. */
+/** Returns the log-odds at which rules and model reach FALSE_ALARM_RATE in cross-validation. */
 function findThreshold(examples) {
   const scores = Array.from({ length: FOLD_COUNT }, (_, fold) => {
     const model = fitLinkModel(examples.filter((example) => example.fold !== fold));

@@ -22,11 +22,19 @@ function quantizeModel(bias, weights) {
 /**
  * Fits a logistic regression with AdaGrad and returns a model for `computeLogOdds`.
  * `examples` are `{ features, isPositive, sampleWeight = 1 }`, with `features` an array of hashes.
+ * Each step omits a `dropoutRate` share of the features, so that no single one decides a label.
  * The model takes about `bucketCount` bytes on disk. Equal arguments give an equal model.
  */
 export function trainLogisticRegression(
   examples,
-  { bucketCount, epochCount = 8, learningRate = 0.05, l2Penalty = 0.001, seed = 1 },
+  {
+    bucketCount,
+    epochCount = 8,
+    learningRate = 0.05,
+    l2Penalty = 0.001,
+    dropoutRate = 0,
+    seed = 1,
+  },
 ) {
   const weights = new Float64Array(bucketCount);
   // Starting at 1 limits the first steps, so a feature seen once stays near zero.
@@ -38,7 +46,8 @@ export function trainLogisticRegression(
 
   for (let epoch = 0; epoch < epochCount; epoch += 1) {
     shuffleInPlace(shuffledExamples, random);
-    for (const { features, isPositive, sampleWeight = 1 } of shuffledExamples) {
+    for (const { features: allFeatures, isPositive, sampleWeight = 1 } of shuffledExamples) {
+      const features = allFeatures.filter(() => random() >= dropoutRate);
       let logOdds = bias;
       for (const feature of features) logOdds += weights[feature % bucketCount];
       const residual = sampleWeight * (1 / (1 + Math.exp(-logOdds)) - Number(isPositive));

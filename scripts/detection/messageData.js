@@ -5,11 +5,14 @@ import { assignTemplateKeys } from './messageTemplates.js';
 import { getSplit } from './split.js';
 
 const DATA_FILES = ['messages.jsonl', 'everyday-messages.jsonl'];
-const LABELS_BY_EXAMPLE_FILE = {
-  'genuine-marketing': 'legit',
-  'genuine-notices': 'legit',
-  scams: 'scam',
-};
+const EXAMPLE_FILES = [
+  { name: 'genuine-marketing', label: 'legit', split: 'train' },
+  { name: 'genuine-notices', label: 'legit', split: 'train' },
+  { name: 'genuine-personal', label: 'legit', split: 'train' },
+  { name: 'scams', label: 'scam', split: 'train' },
+  { name: 'test-genuine', label: 'legit', split: 'test' },
+  { name: 'test-scams', label: 'scam', split: 'test' },
+];
 
 function readLines(filePath) {
   return readFileSync(filePath, 'utf8').trim().split('\n');
@@ -28,13 +31,13 @@ export function loadMessages(dataDirectory) {
   const dataRows = DATA_FILES.flatMap((fileName) =>
     readLines(path.join(dataDirectory, fileName)).map((line) => JSON.parse(line)),
   );
-  const exampleRows = Object.entries(LABELS_BY_EXAMPLE_FILE).flatMap(([name, label]) =>
+  const exampleRows = EXAMPLE_FILES.flatMap(({ name, label, split }) =>
     readLines(new URL(`messageExamples/${name}.txt`, import.meta.url)).map((text) => ({
       label,
       source: `examples-${name}`,
       text,
+      split,
     })),
   );
-  // Split apart, so that editing an example never moves a row of the data to another split.
-  return [...assignSplits(dataRows), ...assignSplits(exampleRows)];
+  return [...assignSplits(dataRows), ...exampleRows];
 }

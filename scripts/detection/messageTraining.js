@@ -9,17 +9,19 @@ const WEIGHTS_FILE = new URL(
   import.meta.url,
 );
 const TRAINING_OPTIONS = {
-  bucketCount: 65_521,
-  epochCount: 20,
+  bucketCount: 32_749,
+  epochCount: 30,
+  dropoutRate: 0.4,
   learningRate: 0.1,
   l2Penalty: 0.01,
 };
 
-// Wrong-number openers read like honest chat, and old premium-rate spam like honest marketing.
+// Wrong-number openers read like personal chat, and old premium-rate spam like real marketing.
 const SAMPLE_WEIGHTS_BY_SOURCE = {
   'chat-uci': 0.2,
   'examples-genuine-marketing': 3,
   'examples-genuine-notices': 2,
+  'examples-genuine-personal': 2,
   'mishra-old': 0.3,
   'smishtank-opener': 0,
 };

@@ -28,6 +28,7 @@ describeMessageRule('urgency', {
     'No action is needed',
     'The fair is held on Saturday',
     'Please pay within 30 days',
+    '$80 spent on card ending 4410. If not you, report it immediately',
   ],
 });
 
@@ -76,6 +77,7 @@ describeMessageRule('sender_mismatch', {
     'USPS: see tools.usps.com/track',
     'HMRC: see www.gov.uk/self-assessment',
     'USPS: your item was delivered',
+    'PayPal: Ana shared paypal.me/quillbrook',
     'Good article about Netflix: example.net/a',
     'Apple pie recipe: example.net/a',
     'Example Books: your UPS parcel has left us, see example.net/a',

@@ -5,6 +5,7 @@ const LINK = 'https://example.net/a';
 describeMessageRule('parcel_lure', {
   weight: 25,
   matches: [
+    'Postage of 30p is missing: example.net/a',
     `Your package can't be delivered. ${LINK}`,
     `We have an incomplete street address for you ${LINK}`,
     'A customs fee is due: bit.ly/x1',
@@ -33,6 +34,7 @@ describeMessageRule('toll_lure', {
 describeMessageRule('account_threat', {
   weight: 25,
   matches: [
+    'We put a hold on your card: example.net/a',
     `Your account has been locked ${LINK}`,
     `Y0ur acc0unt is l0cked ${LINK}`,
     'Your card ending 4410 is blocked: http://192.0.2.7/a',
@@ -48,7 +50,11 @@ describeMessageRule('account_threat', {
 
 describeMessageRule('activity_alert', {
   weight: 20,
-  matches: [`A new payee was added ${LINK}`, `If this wasn't you, go to ${LINK}`],
+  matches: [
+    'An unknown phone was paired with you: example.net/a',
+    `A new payee was added ${LINK}`,
+    `If this wasn't you, go to ${LINK}`,
+  ],
   nonMatches: [
     "If this wasn't you, go to paypal.com/security",
     `Rs 500 spent on card XX4410. Not you? ${LINK}`,
@@ -72,6 +78,7 @@ describeMessageRule('refund_lure', {
     `Apply for the winter heating allowance ${LINK}`,
   ],
   nonMatches: [
+    'Open shift on Friday. Claim it at example.net/a',
     `We have sent your refund of $20. ${LINK}`,
     'Track your tax refund at irs.gov/refunds',
   ],
@@ -80,11 +87,13 @@ describeMessageRule('refund_lure', {
 describeMessageRule('prize_lure', {
   weight: 25,
   matches: [
+    'You came 2nd in our spring raffle: example.net/a',
     `You've been chosen! ${LINK}`,
     `Claim your free gift card ${LINK}`,
     `Here is a little gift for you ${LINK}`,
   ],
   nonMatches: [
+    'You came 41st! Race times: example.net/a',
     `Enter for a chance to win a hamper ${LINK}`,
     'Claim your free gift with any purchase: bit.ly/x1',
     'You won! Rematch on Friday?',
@@ -143,13 +152,21 @@ describeMessageRule('loan_lure', {
 
 describeMessageRule('device_threat', {
   weight: 25,
-  matches: [`Your phone is infected ${LINK}`, `Your lost iPhone has been located ${LINK}`],
+  matches: [
+    'Your tablet has 9 viruses: example.net/a',
+    `Your phone is infected ${LINK}`,
+    `Your lost iPhone has been located ${LINK}`,
+  ],
   nonMatches: ['I think my phone got hacked', 'Your iCloud storage is full. See apple.com/icloud'],
 });
 
 describeMessageRule('curiosity_lure', {
   weight: 20,
-  matches: [`Is this you in the video? ${LINK}`, `You have a new voicemail ${LINK}`],
+  matches: [
+    'Look who died: example.net/a',
+    `Is this you in the video? ${LINK}`,
+    `You have a new voicemail ${LINK}`,
+  ],
   nonMatches: ['You have a new voicemail. Call 121', 'Is that you in the photo on the fridge?'],
 });
 
@@ -158,11 +175,14 @@ describeMessageRule('callback_lure', {
   matches: [
     'Your antivirus plan has been renewed for $389. Call 888-555-0143 to cancel',
     'Your card is blocked. Ring +44 7700 900123',
+    'Your card is blocked. Call 202.555.0143',
     'Withdrawal requested. If this was not you, call (202) 555-0143',
   ],
   nonMatches: [
     '$80 spent on card ending 4410. Not you? Call 202-555-0143',
     'If this was not you, call 0800 555 0143',
+    'Your card is blocked. Ring 020 7946 0143',
+    'Your card is blocked. Call 202-555-0143 or the number on the back of your card',
     'If this was not you, call the number on your card',
     'Your plan has been renewed. Need help? Call 020 7946 0143',
     'To move your appointment call 202-555-0143',
@@ -187,11 +207,13 @@ describeMessageRule('family_new_number', {
 describeMessageRule('legal_threat', {
   weight: 30,
   matches: [
+    'You missed jury duty and must pay today',
     'There is an arrest warrant on file',
     'Your Social Security number has been suspended',
     'Your electricity will be disconnected tonight',
   ],
   nonMatches: [
+    'I missed jury duty last week',
     'Your court date is 4 May. Missing it can lead to a warrant',
     'Power will be off on Tuesday for repairs',
   ],

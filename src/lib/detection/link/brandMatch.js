@@ -67,7 +67,7 @@ export function findBrandInHost(link) {
 
 // Articles and shops name brands in their paths too, so a sign-in word must come with the name.
 const SIGN_IN_WORD = /log-?[io]n|sign-?in|verif|password|webmail|\bauth\b/;
-// Honest sites have paths such as /login/google and /checkout/paypal/verify.
+// Legitimate sites have paths such as /login/google and /checkout/paypal/verify.
 const PARTNER_ROUTE =
   /\/(?:(?:log-?in|sign-?in|o?auth2?|sso|social|accounts|checkout|connect)\/|.*with-)$/;
 const MAX_SEGMENT_WORD_COUNT = 3;

@@ -3,7 +3,7 @@ import { HIGH_RISK_WORDS, listLureWords } from './hostWords.js';
 import { findLookalikeBrand } from './lookalike.js';
 
 const DOMAIN_ENDING_IN_NAME = /\b(?:com|gov|co[.-](?:uk|jp)|ne[.-]jp)(?=[.-])|-gov$/;
-// A brand further along the path is out of sight, so it misleads nobody.
+// A brand further along the path is not visible in an address bar.
 const MAX_VISIBLE_PATH_LENGTH = 200;
 const MANY_DIGITS = /^(?:\D*\d){5}/;
 const MIN_LURE_WORD_COUNT = 2;

@@ -1,6 +1,6 @@
 import { parseWords } from '../lists/table.js';
 
-// Words for a problem to fix or a windfall to collect, which honest site names seldom hold.
+// Words for an account problem or a payout, which legitimate site names seldom hold.
 export const HIGH_RISK_WORDS = parseWords(`
   airdrop confirm locked redeliver redelivery reschedule suspended unauthorised unauthorized unpaid
   validate verification verify
@@ -29,6 +29,7 @@ function sortLongestFirst(words) {
   return [...words].sort((first, second) => second.length - first.length);
 }
 
+// A stop word can be joined to a brand without making it a different name.
 const STOP_WORD = sortLongestFirst([...LURE_WORDS, ...NEUTRAL_WORDS]).join('|');
 const ONLY_STOP_WORDS = new RegExp(`^(?:${STOP_WORD}){0,3}$`);
 const LEADING_STOP_WORD = new RegExp(`^(?:${STOP_WORD})`);

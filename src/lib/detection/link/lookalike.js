@@ -4,7 +4,7 @@ import { MOST_IMITATED_WORDS, getBrandWords } from './brandIndex.js';
 import { hasLureWord, hasOnlyStopWords, listStems } from './hostWords.js';
 
 const MIN_WORD_LENGTH = 4;
-// By kind of edit. Below these lengths, honest names lie one such edit away from a brand word.
+// By kind of edit. Below these lengths, legitimate names lie one such edit away from a brand word.
 const MIN_LENGTHS = {
   mostImitated: { doubled: 4, subtle: 6, other: 6 },
   withLureWord: { doubled: 4, subtle: 6, other: 9 },

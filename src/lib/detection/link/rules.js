@@ -41,7 +41,7 @@ export const BASE_RULES = [
   { code: 'long_url', weight: 5, match: matchLongUrl },
 ];
 
-// Traits that honest sites often share weigh 10 or less, so no two of them reach Suspicious.
+// Traits that legitimate sites often share weigh 10 or less, so no two of them reach Suspicious.
 // `isLearned` marks the rules that read the trained weights, which training must not run.
 const EXTRA_RULES = [
   { code: 'lookalike_brand', weight: 35, match: matchLookalikeBrand },
@@ -56,6 +56,10 @@ const EXTRA_RULES = [
   { code: 'random_path', weight: 5, match: matchRandomPath },
   { code: 'learned_pattern', weight: 25, match: matchLearnedPattern, isLearned: true },
 ];
+
+export const LEARNED_LINK_CODES = new Set(
+  EXTRA_RULES.filter((rule) => rule.isLearned).map((rule) => rule.code),
+);
 
 const ALL_RULES = [...BASE_RULES, ...EXTRA_RULES];
 

@@ -2,7 +2,7 @@ import { parseWords } from './table.js';
 
 /**
  * Services on which anyone can redirect to any link, including dynamic QR codes, app deep links and
- * click tracking. A short domain that only its owner can use belongs in that organisation's domains.
+ * click tracking. A short domain that only its owner can use belongs in that owner's domains.
  */
 export const SHORTENER_DOMAINS = new Set(
   parseWords(`

@@ -41,7 +41,7 @@ update your (account|payment|billing|kyc|pan)
 (transfer|move) (your|all|all your) (money|funds|savings)|send (us )?(a |the )?payment
 `);
 
-// Honest senders write these too, so they are requests only beside a link to an unrelated site.
+// Legitimate senders write these too, so they are requests only beside a link to an unrelated site.
 export const ROUTINE_REQUEST = compilePhrases(`
 (please|kindly|must|to) (log ?in|sign ?in|log ?on|pay|verify|validate|unlock|restore|re ?activate)
 (log ?in|sign ?in|log ?on|pay|verify)( now| here| online)?( at| via| on| to)? LINK

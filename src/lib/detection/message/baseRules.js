@@ -5,7 +5,7 @@ import {
   SENSITIVE_REQUEST,
   URGENCY,
 } from './basePhrases.js';
-import { findLinkByRelation } from './parseMessage.js';
+import { findLinkByRelation, isAccountAlert } from './parseMessage.js';
 import { findPhrase } from './phrases.js';
 
 const PUBLIC_SECTOR_CATEGORIES = ['government', 'tax', 'toll'];
@@ -36,7 +36,11 @@ function findRequest(message) {
   );
 }
 
-export function matchUrgency({ words }) {
+export function matchUrgency(message) {
+  // Transaction alerts routinely end with "if this was not you, report it immediately".
+  const words = isAccountAlert(message)
+    ? message.words.replace(' immediately ', ' ')
+    : message.words;
   const phrase = findPhrase(words, URGENCY);
   return phrase && { params: { phrase } };
 }
@@ -50,12 +54,12 @@ export function matchInstitutionRequest(message) {
 
 export function matchSenderMismatch(message, findings) {
   if (!message.sender) return null;
-  // A shortener may well lead to the sender's site, so it counts only beside another finding.
-  const foreignLink = message.links.find(
-    (link) => !isOwnLink(link, message) && (link.relation !== 'hidden' || findings.length > 0),
-  );
-  if (!foreignLink) return null;
   const { name, brand } = message.sender;
+  const foreignLink = message.links
+    .filter((analysis) => analysis.link.siteOwner !== brand && !isOwnLink(analysis, message))
+    // A shortener may well lead to the sender's site, so it counts only beside another finding.
+    .find(({ relation }) => relation !== 'hidden' || findings.length > 0);
+  if (!foreignLink) return null;
   return {
     params: { institution: name, site: foreignLink.link.siteDomain, domain: brand.domains[0] },
   };

@@ -22,12 +22,12 @@ const MAX_NAME_WORD_COUNT = 4;
 const MIN_NAME_LENGTH = 3;
 const MIN_INNER_NAME_LENGTH = 5;
 
-// Anyone can open a chat on these, so their owner's name vouches for nothing.
+// Anyone can open a chat on these, so the host's owner does not identify the sender.
 const CHAT_HOST =
   /^(?:wa\.me|wa\.link|(?:chat|api)\.whatsapp\.com|t\.me|telegram\.me|line\.me|signal\.(?:me|group))$/;
 
 const SHORT_DOMAIN = /^(?:[a-z]{1,7}|[a-z\d]{2,3})\.[a-z]{2}$/;
-// Link findings that the short domains in honest texts often get too.
+// Link findings that the short domains in legitimate texts often get too.
 const ROUTINE_LINK_CODES = [
   'learned_pattern',
   'long_url',

@@ -1,4 +1,3 @@
-import { isHighRiskLink } from './linkRelation.js';
 import {
   ACCOUNT_THREAT,
   ACTIVITY_ALERT,
@@ -9,9 +8,10 @@ import {
   LOAN_OFFER,
   PRIZE_OFFER,
   SHOP_PROMOTION,
+  TRUSTED_CONTACT,
   UNEXPECTED_ORDER,
 } from './lurePhrases.js';
-import { findUnverifiedLink, hasAccountDetails } from './parseMessage.js';
+import { findUnverifiedLink, isAccountAlert } from './parseMessage.js';
 import { findPhrase } from './phrases.js';
 import {
   BROKEN_PHONE,
@@ -24,7 +24,7 @@ import {
 } from './scamPhrases.js';
 
 const HELPLINE_PRETEXTS = [DEVICE_THREAT, LOAN_OFFER];
-// Real fraud alerts use these too, but give a free or national-rate number.
+// Real fraud alerts use these too, but give a free, national-rate or landline number.
 const PHONE_PRETEXTS = [...HELPLINE_PRETEXTS, ACCOUNT_THREAT, ACTIVITY_ALERT, CARD_CHARGE];
 
 /** Creates a matcher that needs a phrase from every one of `phraseLists`, and quotes the first. */
@@ -39,11 +39,8 @@ export function createPhraseMatcher(phrases, ...otherPhraseLists) {
 /** Creates a matcher that needs one of `phrases` and a link that is not verified. */
 export function createLureMatcher(phrases) {
   const matchPhrase = createPhraseMatcher(phrases);
-  return (message) => {
-    if (!findUnverifiedLink(message)) return null;
-    const isLikelyRealAlert = hasAccountDetails(message) && !message.links.some(isHighRiskLink);
-    return isLikelyRealAlert ? null : matchPhrase(message);
-  };
+  return (message) =>
+    findUnverifiedLink(message) && !isAccountAlert(message) ? matchPhrase(message) : null;
 }
 
 export function matchFamilyNewNumber({ words }) {
@@ -78,7 +75,8 @@ export function matchLotteryWin(message) {
 
 export function matchCallbackLure(message) {
   const { words } = message;
-  if (!/PHONE|HELPLINE/.test(words) || hasAccountDetails(message)) return null;
+  if (!/PHONE|HELPLINE/.test(words) || isAccountAlert(message)) return null;
+  if (findPhrase(words, TRUSTED_CONTACT)) return null;
   if (message.links.length > 0 || !findPhrase(words, CALL_REQUEST)) return null;
   const pretexts = words.includes('HELPLINE') ? HELPLINE_PRETEXTS : PHONE_PRETEXTS;
   const orderPretexts = findPhrase(words, CANCELLATION_PROMPT) ? [UNEXPECTED_ORDER] : [];

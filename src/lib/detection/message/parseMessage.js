@@ -1,14 +1,14 @@
 import { sumWeights } from '../verdict.js';
 import { findBrandMentions } from './brandMentions.js';
 import { extractLinks } from './extractLinks.js';
-import { findProperNames, getLinkRelation } from './linkRelation.js';
+import { findProperNames, getLinkRelation, isHighRiskLink } from './linkRelation.js';
 import { tokenize } from './tokenize.js';
 
 const PARTIAL_ACCOUNT_NUMBER =
   /(?:\bending(?: in| with)?|\b(?:card|a\/c|acct?|account)(?: no)?|\bx|xx|\*|\.\.)[ .:(#-]{0,3}\d{3,6}\b/i;
-const AVAILABLE_BALANCE = /\b(?:avl|avbl|avail|available)\.? (?:bal|limit|lmt)/i;
+const AVAILABLE_BALANCE = /\b(?:avl|avbl|avail|available)\.? (?:bal|limit|lmt)|\bnew balance is/i;
 
-/** A listed brand's domains are known, so its name on any other site is no sign of honesty. */
+/** A listed brand's domains are known, so its name on any other site does not verify that site. */
 function removeBrandTokens(tokens, mentions) {
   const remainingTokens = [...tokens];
   for (const { start, end } of mentions) remainingTokens.fill({ text: '', word: '.' }, start, end);
@@ -63,4 +63,9 @@ export function findUnverifiedLink(message) {
 /** Banks quote the end of a card number, or a balance. A mass mailing cannot know either. */
 export function hasAccountDetails({ prose }) {
   return PARTIAL_ACCOUNT_NUMBER.test(prose) || AVAILABLE_BALANCE.test(prose);
+}
+
+/** Tells whether `message` quotes account details and has no high-risk link. */
+export function isAccountAlert(message) {
+  return hasAccountDetails(message) && !message.links.some(isHighRiskLink);
 }

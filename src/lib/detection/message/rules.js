@@ -78,7 +78,7 @@ export const MESSAGE_RULES = [
   { code: 'money_transfer_request', weight: 40, match: createPhraseMatcher(MONEY_TRANSFER) },
   { code: 'family_money_request', weight: 25, match: matchFamilyMoneyRequest },
   { code: 'disguised_text', weight: 20, match: matchDisguisedText },
-  { code: 'scam_wording', weight: 25, match: matchScamWording },
+  { code: 'scam_wording', match: matchScamWording },
   ...BASE_MESSAGE_RULES,
   { code: 'sender_lookalike', weight: 20, match: matchSenderLookalike },
   { code: 'throwaway_site', weight: 15, match: matchGeneratedDomain },

@@ -1,6 +1,6 @@
 import { compilePhrases } from './phrases.js';
 
-// Wording that honest senders hardly ever use. It counts with or without a link.
+// Wording that legitimate senders hardly ever use. It counts with or without a link.
 
 const PERIOD =
   '((per|a|an|every|each) (day|hour|hr|week|task|month|review)|daily|hourly|weekly|day|hr|hour|week)';
@@ -51,6 +51,7 @@ reply (with |to )?(y|yes|NUMBER|ok)( \\.)? ... (exit(?= the| this| and)|re ?open
 (reply|replying) ... (?<!or )(activate|enable|open|click|get a secure) (the |this )?link
 (exit|close) ... re ?open ... (link|sms|message|text)
 copy ... link ... safari
+reply ... to (receive|get) a secure link
 `);
 
 export const MONEY_TRANSFER = compilePhrases(`
@@ -61,6 +62,7 @@ sent ... (AMOUNT|money) ... by (mistake|accident) ... (send it back|return it|re
 scratch ... (send|text) ... (codes?|pictures?|photos?)
 (pay|payment|send|deposit) ... (in|with|via|using|by|at a|into a) (bitcoin|btc|usdt|gift cards|itunes)
 (processing|release|clearance|activation|transfer|handling|insurance) fee ... to (release|receive|claim|unlock)
+i need (some|NUMBER) ... gift ?cards
 `);
 
 export const LOTTERY_WIN = compilePhrases(`
@@ -81,6 +83,7 @@ export const JOB_OFFER = compilePhrases(`
 (mystery|secret) shoppers?|(is|are) (hiring|recruiting)|recruiter|recruitment|job (offer|opportunity|opening)|vacancy|(passed|passing) the interview|extra income
 looking for ... (people|individuals|staff|workers|testers|reviewers)|we have ... (position|role|job|opening)s?|job assistant|side (job|gig|income)
 your (resume|cv|profile) ... (recommended|impressed|selected|shortlisted)|(liking|like|rating|rate|reviewing) ... (videos|hotels|products|apps)
+work (on|from|with) your (phone|mobile)|(we need|need) (people|helpers) to|staffing (firm|agency)|(saw|liked|found) your (resume|cv)
 `);
 
 export const INCOME_PROMISE = compilePhrases(`
@@ -89,6 +92,7 @@ export const INCOME_PROMISE = compilePhrases(`
 AMOUNT( NUMBER| AMOUNT| to AMOUNT)? (per|a) day
 (earn|salary) ... NUMBER (per day|daily|day|a day)
 no (prior |previous )?(experience|exp) (is )?(needed|required|necessary)|NUMBER (minutes|mins) (a|per) day|paid (daily|per task|the same day)
+NUMBER (minutes|mins) daily|NUMBER per task|AMOUNT (for )?every (NUMBER|four|five) (working )?days
 `);
 
 export const INVESTMENT_TOPIC = compilePhrases(`
@@ -107,7 +111,8 @@ export const LEGAL_THREAT = compilePhrases(`
 arrest warrant|warrant (is out |(has been |was |is )?issued )?(for your arrest|in your name|against you)|(lawsuit|criminal charges|criminal case|legal case) ... against you
 (avoid|face|facing|prevent|result in|lead to) (your |immediate )?arrest|you will be arrested|under digital arrest|process server
 (ssn|social security number|national insurance number|tax file number|social insurance number) ... (suspended|suspension|blocked|cancell?ed|terminated)
-(electricity|power|gas) ... will be (disconnected|disconnect|cut off|shut off) (tonight|to night|(in|within) NUMBER (minutes|mins))
+(electricity|power|gas|light) ... will be (disconnected|disconnect|cut|cut off|shut off) (tonight|to night|(today )?at NUMBER pm (as|because)|(in|within) NUMBER (minutes|mins))
+you (have )?missed jury duty
 `);
 
 export const EXTORTION = compilePhrases(`

@@ -1,6 +1,6 @@
 import { hasAccountDetails } from './parseMessage.js';
 
-// Digits among the letters, or no vowel: "k8zq2", "vqljmq". A lone 2 or 4 is a word, as in "way2go".
+// Digits among the letters, or no vowel: "k8zq2", "vqljmq". A lone 2 or 4 is a word: "way2go".
 const GENERATED_LABEL =
   /^(?=[a-z\d]{5,12}$)(?:.*[a-z](?![24][a-z]|24[a-z])\d+[a-z].*|[^aeiou\d]+)$/;
 
@@ -24,16 +24,18 @@ export function matchSenderLookalike(message) {
 }
 
 export function matchGeneratedDomain(message) {
-  const generated = listUnrelatedLinks(message).find(
+  const match = listUnrelatedLinks(message).find(
     ({ link }) => GENERATED_LABEL.test(link.siteLabel) && link.path.length > 1,
   );
-  return generated ? { params: { site: generated.link.siteDomain } } : null;
+  return match ? { params: { site: match.link.siteDomain } } : null;
 }
 
 export function matchUnrelatedSite(message, findings) {
   if (findings.some(({ code }) => code === 'sender_mismatch')) return null;
   const [unrelated] = listUnrelatedLinks(message);
-  return unrelated && !hasAccountDetails(message)
-    ? { params: { site: unrelated.link.siteDomain } }
-    : null;
+  if (!unrelated || hasAccountDetails(message)) return null;
+  const { isKnownSite, host, siteDomain } = unrelated.link;
+  return isKnownSite
+    ? { variant: 'user_content', params: { site: host } }
+    : { params: { site: siteDomain } };
 }

@@ -11,15 +11,15 @@ const TOKEN = new RegExp(
     `(${LINK_MARKER})`,
     '([\\w.+-]{1,64}@[a-z\\d-]{1,63}(?:\\.[a-z]{2,20}){1,3})',
     `((?:${CURRENCY_PREFIX}) ?${AMOUNT_DIGITS}k?|${AMOUNT_DIGITS} ?(?:${CURRENCY_SUFFIX})\\b)`,
-    '((?:1[ .-]?)?8(?:00|33|44|55|66|77|88)\\)?(?:[ .-]?\\d){6,8}|(?:1300|1860|0[38]\\d\\d)(?:[ -]?\\d){6,7})(?![a-z\\d])',
-    '(\\+?\\d(?:\\)?[ -]?\\(?\\d){8,12})(?![a-z\\d])',
+    '((?:1[ .-]?)?8(?:00|33|44|55|66|77|88)\\)?(?:[ .-]?\\d){6,8}|(?:1300|1860|0(?:[1238][ -]?\\d|4[04])[ -]?\\d)(?:[ -]?\\d){6,8})(?![a-z\\d])',
+    '(\\+?\\d(?:\\)?[ -]?\\(?\\d){8,12}|(?:1\\.)?\\d{3}\\.\\d{3}\\.\\d{4})(?![a-z\\d])',
     '\\d{1,9}(?:[.,]\\d{1,3}){1,4}',
     "[a-z\\d]+(?:['&][a-z]+)*",
     '[.!?;\\n](?:[ .!?;\\n]*[.!?;\\n])?',
   ].join('|'),
   'gi',
 );
-// The word for each capture group of TOKEN. A HELPLINE is a free or national-rate number.
+// The word for each capture group of TOKEN. A HELPLINE is a free, national-rate or landline number.
 const PLACEHOLDERS = ['LINK', 'EMAIL', 'AMOUNT', 'HELPLINE', 'PHONE'];
 
 const LETTERS_BY_DIGIT = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', 5: 's' };
