@@ -8,6 +8,9 @@ import { getVerdict, sumWeights } from './verdict.js';
 export { removePrivateUrlParts } from './link/privacy.js';
 export { maskSecrets } from './masking.js';
 
+// These cite no evidence that a reader can verify, so they are listed last.
+const STATISTICAL_CODES = ['learned_pattern', 'scam_wording'];
+
 function analyzeByKind(kind, input) {
   if (kind === 'url') return analyzeLink(input);
   if (kind === 'sms') return analyzeMessage(input);
@@ -24,6 +27,10 @@ function describeFoundLink({ link, findings }) {
   return { url: link.url, host: link.host, verdict: getVerdict(score), score };
 }
 
+function getDisplayPriority({ code, weight }) {
+  return STATISTICAL_CODES.includes(code) ? 0 : weight;
+}
+
 function describeFindings(findings, translate) {
   return findings
     .map(({ code, messageKey, params, weight }) => ({
@@ -31,7 +38,7 @@ function describeFindings(findings, translate) {
       message: translate(messageKey, params),
       weight,
     }))
-    .sort((first, second) => second.weight - first.weight);
+    .sort((first, second) => getDisplayPriority(second) - getDisplayPriority(first));
 }
 
 /** Returns `{ code, params }` when analyzeInput would refuse `input`, else null. */
@@ -43,7 +50,7 @@ export function findInputError(kind, input) {
 
 /**
  * Judges `input` of `kind` 'url', 'qr' or 'sms' offline. `translate` is i18next's `t`.
- * Returns the result with its heaviest reason first, or `{ error: { code, message } }`.
+ * Returns the result with its strongest evidence first, or `{ error: { code, message } }`.
  */
 export function analyzeInput({ kind, input }, translate) {
   const validation = validateInput(kind, input);
