@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import { Card } from './Card';
 import { Columns } from './Columns';
 import { FadeIn } from './FadeIn';
 import { IconTile } from './IconTile';
+import { blockNextTouch } from './TouchBlocker';
 
 /**
  * A modal dialog, shown for as long as it is mounted. `children` go between the message and the
@@ -34,6 +36,9 @@ export function Dialog({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+
+  // The cleanup runs as the dialog closes and exposes the controls beneath it.
+  useLayoutEffect(() => blockNextTouch, []);
 
   return (
     <Modal
