@@ -1,12 +1,15 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BreachButton } from '@/components/breach/BreachButton';
 import { BreachResult } from '@/components/breach/BreachResult';
+import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { RowGroup } from '@/components/common/RowGroup';
 import { Screen } from '@/components/common/Screen';
 import { PasswordField } from '@/components/passwords/PasswordField';
+import { ROUTES } from '@/constants/routes';
 import { useBreachForm } from '@/features/breach/hooks/useBreachForm';
 
 export default function BreachCheckRoute() {
@@ -23,6 +26,15 @@ export default function BreachCheckRoute() {
         placeholder={t('placeholder')}
       />
       <BreachResult breach={breach} />
+      {breach.result?.count > 0 && (
+        <Button
+          icon="key"
+          isSmall
+          label={t('vault:makePassword')}
+          onPress={() => router.dismissTo(ROUTES.generator)}
+          variant="secondary"
+        />
+      )}
       <RowGroup>
         <ListRow icon="search" subtitle={t('help.message')} title={t('help.title')} tone="blue" />
       </RowGroup>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { BreachPanel } from '@/components/breach/BreachPanel';
 import { Button } from '@/components/common/Button';
-import { ErrorNotice, Notice } from '@/components/common/Notice';
+import { ErrorNotice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { GeneratorLinks } from '@/components/generator/GeneratorLinks';
 import { GeneratorOptions } from '@/components/generator/GeneratorOptions';
+import { SaveReminder } from '@/components/generator/SaveReminder';
 import { StrengthMeter } from '@/components/generator/StrengthMeter';
 import { ActionRow } from '@/components/passwords/ActionRow';
 import { CopyButton } from '@/components/passwords/PasswordButtons';
@@ -17,11 +18,18 @@ import { useGenerator } from '@/features/generator/hooks/useGenerator';
 export default function GeneratorRoute() {
   const { t } = useTranslation('generator');
   const generator = useGenerator();
-  const { isProtected } = generator;
+  const { isProtected, isSaved } = generator;
 
   return (
     <Screen
-      footer={<Button icon="lock" label={t('vault:save')} onPress={generator.requestSave} />}
+      footer={
+        <Button
+          disabled={isSaved}
+          icon={isSaved ? 'check' : 'lock'}
+          label={t(isSaved ? 'saved' : 'vault:save')}
+          onPress={generator.requestSave}
+        />
+      }
       title={t('title')}
     >
       <GeneratorLinks />
@@ -37,7 +45,12 @@ export default function GeneratorRoute() {
           />
           <CopyButton onPress={generator.copyPassword} />
         </ActionRow>
-        {generator.needsSaveReminder && <Notice isAlert message={t('saveReminder')} />}
+        {generator.needsSaveReminder && (
+          <SaveReminder
+            isReplaced={generator.isCopyReplaced}
+            onRestore={generator.restoreCopiedPassword}
+          />
+        )}
         <BreachPanel breach={generator.breach} onCheck={generator.checkBreach} />
       </PasswordCard>
       {generator.hasRecordingFailed && <ErrorNotice message={t('history.recordFailed')} />}

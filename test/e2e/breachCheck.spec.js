@@ -8,7 +8,7 @@ const UNAVAILABLE_TITLE = "Can't check offline; try again";
 async function enterPassword(page, password, usedCount = 0) {
   await launchWithUsage(page, usedCount);
   await openGenerator(page);
-  await getButton(page, 'Breach Check').click();
+  await getButton(page, /^Breach Check/).click();
   await getField(page, 'Password').fill(password);
 }
 

@@ -86,6 +86,21 @@ test('a copy that is not saved brings a reminder', async ({ page }) => {
   await expectText(page, /^Using this password\? Save it first/);
 });
 
+test('a copied password can be restored after regenerating', async ({ page }) => {
+  const copiedPassword = await getShownPassword(page).textContent();
+  await getButton(page, 'Copy').click();
+  await getButton(page, 'Regenerate').click();
+  await getButton(page, 'Bring it back').click();
+
+  await expect(getShownPassword(page)).toHaveText(copiedPassword);
+});
+
+test('a saved password cannot be saved again', async ({ page }) => {
+  await saveGeneratedPassword(page, 'Mail');
+
+  await expect(getButton(page, 'Saved')).toBeDisabled();
+});
+
 test("a free user's generated password is not stored", async ({ page }) => {
   await page.clock.runFor(3000);
   await getButton(page, 'Password history').click();

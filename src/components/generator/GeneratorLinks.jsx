@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -9,11 +9,16 @@ import { ActionRow } from '@/components/passwords/ActionRow';
 import { ROUTES } from '@/constants/routes';
 import { RADIUS } from '@/theme/layout';
 
-function LinkCard({ icon, label, route, tone, ...cardProps }) {
+function LinkCard({ icon, label, caption, route, tone, ...cardProps }) {
   return (
     <Card onPress={() => router.navigate(route)} style={styles.link} {...cardProps}>
       <IconTile icon={icon} size={32} tone={tone} />
-      <AppText variant="smallStrong">{label}</AppText>
+      <View style={styles.text}>
+        <AppText variant="smallStrong">{label}</AppText>
+        <AppText color="textTertiary" variant="caption">
+          {caption}
+        </AppText>
+      </View>
     </Card>
   );
 }
@@ -23,9 +28,16 @@ export function GeneratorLinks() {
 
   return (
     <ActionRow>
-      <LinkCard icon="search" label={t('breach:title')} route={ROUTES.breachCheck} tone="blue" />
+      <LinkCard
+        caption={t('links.breachCheck')}
+        icon="search"
+        label={t('breach:title')}
+        route={ROUTES.breachCheck}
+        tone="blue"
+      />
       <LinkCard
         aria-label={t('history.title')}
+        caption={t('links.history')}
         icon="clock"
         label={t('common:tabs.history')}
         route={ROUTES.passwordHistory}
@@ -43,4 +55,5 @@ const styles = StyleSheet.create({
     gap: 8,
     padding: 8,
   },
+  text: { flexShrink: 1 },
 });

@@ -36,6 +36,7 @@ export function useGeneratedPassword() {
     options,
     password,
     regeneratePassword: () => setState(createState(options)),
+    restorePassword: setState,
     setExcludesLookalikes: (excludesLookalikes) => updateOptions({ excludesLookalikes }),
     setLength,
     toggleCharacterSet,

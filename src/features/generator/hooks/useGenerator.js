@@ -21,7 +21,7 @@ export function useGenerator() {
   const generated = useGeneratedPassword();
   const { options, password } = generated;
   const [isSliding, setIsSliding] = useState(false);
-  const [copiedPassword, setCopiedPassword] = useState(null);
+  const [unsavedCopy, setUnsavedCopy] = useState(null);
   const [savedPassword, setSavedPassword] = useState(null);
   const recording = usePasswordRecording(password, isSliding);
   const breach = useBreachCheck(password);
@@ -31,6 +31,7 @@ export function useGenerator() {
   const saveDialog = useLabelDialog(async (label) => {
     await addEntry({ label, password, breachResult: breach.result });
     setSavedPassword(password);
+    if (password === unsavedCopy?.password) setUnsavedCopy(null);
     showToast(t('saved'));
   });
 
@@ -41,7 +42,7 @@ export function useGenerator() {
 
   function copyPassword() {
     recording.recordCurrentPassword();
-    setCopiedPassword(password);
+    if (password !== savedPassword) setUnsavedCopy({ options, password });
     copyToClipboard(password);
   }
 
@@ -55,12 +56,15 @@ export function useGenerator() {
     breach,
     entropyBits: getEntropyBits(options),
     hasRecordingFailed: recording.hasFailed,
+    isCopyReplaced: password !== unsavedCopy?.password,
     isProtected,
-    needsSaveReminder: !isPremium && password === copiedPassword && password !== savedPassword,
+    isSaved: password === savedPassword,
+    needsSaveReminder: !isPremium && unsavedCopy !== null,
     saveDialog,
     checkBreach,
     copyPassword,
     requestSave,
+    restoreCopiedPassword: () => generated.restorePassword(unsavedCopy),
     setIsSliding,
   };
 }
