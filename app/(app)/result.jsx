@@ -26,8 +26,6 @@ export default function ResultRoute() {
   const { result, allowance, isConfirmingOpen, ...actions } = useResult(id);
   if (!result) return <MissingResult />;
 
-  const isFlagged = result.verdict === 'suspicious' || result.verdict === 'dangerous';
-
   return (
     <Screen
       footer={<ResultActions onOpen={actions.requestOpen} result={result} />}
@@ -46,13 +44,13 @@ export default function ResultRoute() {
       {result.links.length > 0 && (
         <FoundLinks
           allowance={allowance}
-          isMessageFlagged={isFlagged}
+          isMessageFlagged={result.isFlagged}
           links={result.links}
           onCheckLink={actions.checkLink}
         />
       )}
       <AdviceCard advice={result.advice} />
-      {isFlagged && <RecoveryLink />}
+      {(result.isFlagged || result.hasFlaggedPayloadLink) && <RecoveryLink />}
       {result.kind === 'sms' && <MessageCard text={result.input} />}
       <AppText align="center" color="textTertiary" variant="caption">
         {t('disclaimer')}

@@ -102,6 +102,12 @@ test('a picture of a Wi-Fi code shows its unescaped fields', async ({ page }) =>
   await expect(getText(page, 'hay;bale42', { exact: true })).toBeVisible();
 });
 
+test('a risky link inside plain text brings a warning', async ({ page }) => {
+  await scanImage(page, ['Pay now at https://paypal.example.net/pay']);
+
+  await expect(getText(page, 'It holds a risky link')).toBeVisible();
+});
+
 test('a picture without a code says so', async ({ page }) => {
   await scanImage(page, []);
 

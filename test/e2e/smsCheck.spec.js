@@ -38,6 +38,14 @@ test('"Check this link" opens the result for that link', async ({ page }) => {
   await expect(getButton(page, 'Open anyway')).toBeVisible();
 });
 
+test('a Safe link from a flagged message needs confirmation to open', async ({ page }) => {
+  await runCheck(page, 'SMS Check', PARCEL_SCAM);
+  await getButton(page, 'Check this link').click();
+  await getButton(page, 'Open anyway').click();
+
+  await expect(page.getByRole('dialog')).toContainText('came in a message that looks like a scam');
+});
+
 test('a long list of links starts with the five riskiest', async ({ page }) => {
   const safeLinks = [1, 2, 3, 4, 5, 6].map((index) => `https://example.org/${index}`);
   await runCheck(page, 'SMS Check', `${safeLinks.join(' ')} https://paypal.example.net/a`);

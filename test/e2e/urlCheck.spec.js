@@ -24,7 +24,7 @@ test('acceptance 1: an IP host with an @ is Dangerous', async ({ page }) => {
   await runCheck(page, 'URL Check', DANGEROUS_URL);
 
   await expect(getHeading(page, 'Dangerous')).toBeVisible();
-  await expect(getText(page, /IP address \(192\.168\.4\.7\)/)).toBeVisible();
+  await expect(getText(page, /IP address 192\.168\.4\.7/)).toBeVisible();
   await expect(getText(page, '@ sign')).toBeVisible();
   await expect(getText(page, 'This result is advisory')).toBeVisible();
 });
@@ -52,6 +52,13 @@ for (const [name, input, expectedMessage] of [
     await expectUsage(page, 0);
   });
 }
+
+test('a host label wider than the screen is shown whole', async ({ page }) => {
+  const label = 'library'.repeat(8);
+  await runCheck(page, 'URL Check', `${label}.example.org`);
+
+  await expect(getText(page, `${label}.`, { exact: true })).toBeInViewport({ ratio: 1 });
+});
 
 test('a Safe link opens with its percent escapes unchanged', async ({ page }) => {
   const url = 'https://files.example.com/get?k=a%2Fb%2Bc%26d';
@@ -83,6 +90,24 @@ test('a free check puts the link in no request, route or stored value', async ({
   expect(requests).toEqual([]);
   expect(page.url()).not.toContain('marker');
   expect(await dumpStorage(page)).not.toContain('marker');
+});
+
+test('the second tap of a double tap does not reach the result', async ({ page }) => {
+  const openedUrls = await captureOpenedUrls(page);
+  await runCheck(page, 'URL Check', 'example.org');
+  await getButton(page, 'Go back').click();
+  await getButton(page, 'Check').hover({ position: { x: 300, y: 20 } });
+  await page.clock.install({ time: 0 });
+  await page.clock.pauseAt(60_000);
+
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(getButton(page, 'Open anyway')).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(getHeading(page, 'Safe')).toBeVisible();
+  expect(openedUrls).toEqual([]);
 });
 
 test('a double tap counts once', async ({ page }) => {

@@ -22,7 +22,11 @@ export function FoundLinks({ links, allowance, isMessageFlagged, onCheckLink }) 
       <AllowanceNotice allowance={allowance} />
       {shownLinks.map(({ url, host, verdict }, index) => (
         <Card key={index}>
-          <Pill label={t(`common:verdicts.${verdict}`)} {...VERDICT_STYLES[verdict]} />
+          <Pill
+            icon={VERDICT_STYLES[verdict].icon}
+            label={t(`common:verdicts.${verdict}`)}
+            tone={isMessageFlagged && verdict === 'safe' ? 'neutral' : VERDICT_STYLES[verdict].tone}
+          />
           <AppText variant="mono">{host}</AppText>
           <AppText color="textTertiary" numberOfLines={2} variant="monoSmall">
             {url}

@@ -7,19 +7,16 @@ import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { toDisplayText } from '@/utils/displayText';
 
+import { HostName } from './HostName';
+
 export function HostCard({ link, url }) {
   const { t } = useTranslation('result');
   const { host, unicodeHost, isShortener, wrapperNames } = link;
-  const registeredDomain = link.registeredDomain ?? host;
-  const domainIndex = host.lastIndexOf(registeredDomain);
 
   return (
     <Section title={t('host.title')}>
       <Card>
-        <AppText color="textTertiary" variant="monoLarge">
-          {host.slice(0, domainIndex)}
-          <AppText variant="monoLarge">{host.slice(domainIndex)}</AppText>
-        </AppText>
+        <HostName host={host} registeredDomain={link.registeredDomain} />
         {unicodeHost !== host && (
           <AppText color="textSecondary" variant="small">
             {t('host.unicode', { host: toDisplayText(unicodeHost) })}

@@ -13,7 +13,7 @@ export function OpenLinkDialog({ result: { link, verdict }, onConfirm, onCancel 
       onCancel={onCancel}
       onConfirm={onConfirm}
       title={t('confirmOpen.title')}
-      {...VERDICT_STYLES[verdict]}
+      {...VERDICT_STYLES[verdict === 'dangerous' ? 'dangerous' : 'suspicious']}
     />
   );
 }

@@ -6,21 +6,21 @@ import { goBack } from '@/utils/navigation';
 
 export function ResultActions({ result, onOpen }) {
   const { t } = useTranslation('result');
-  const isSafeLink = result.normalizedUrl !== null && result.verdict === 'safe';
+  const { canOpenDirectly } = result;
 
   return (
     <Columns>
       <Button
         label={t('goBack')}
         onPress={goBack}
-        variant={isSafeLink ? 'secondary' : 'contrast'}
+        variant={canOpenDirectly ? 'secondary' : 'contrast'}
       />
       {result.normalizedUrl && (
         <Button
           disabled={result.isPending}
           label={t('openAnyway')}
           onPress={onOpen}
-          variant={isSafeLink ? 'contrast' : 'quiet'}
+          variant={canOpenDirectly ? 'contrast' : 'quiet'}
         />
       )}
     </Columns>

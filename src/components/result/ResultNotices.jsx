@@ -11,6 +11,15 @@ export function ResultNotices({ result }) {
 
   return (
     <>
+      {result.isFromFlaggedMessage && !result.isFlagged && (
+        <ErrorNotice message={t('flaggedOrigin.message')} title={t('flaggedOrigin.title')} />
+      )}
+      {result.hasFlaggedPayloadLink && (
+        <ErrorNotice
+          message={t('flaggedPayloadLink.message')}
+          title={t('flaggedPayloadLink.title')}
+        />
+      )}
       {isRemoteIncomplete && (
         <Notice
           icon="cloud-off"

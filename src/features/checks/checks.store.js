@@ -37,7 +37,7 @@ export function createChecksStore({ services, resolve }) {
       putResult,
 
       /** Resolves to `{ resultId }`, or `{ errorMessage }` for a check that was not counted. */
-      async runCheck({ kind, input }) {
+      async runCheck({ kind, input, isFromFlaggedMessage = false }) {
         const { analyzeInput } = await loadDetection();
         const analysis = analyzeInput({ kind, input }, i18n.t);
         if (analysis.error) return { errorMessage: analysis.error.message };
@@ -51,6 +51,7 @@ export function createChecksStore({ services, resolve }) {
           id: services.crypto.createUuid(),
           kind,
           input,
+          isFromFlaggedMessage,
           sources: ['rules'],
           createdAt: new Date().toISOString(),
           // Null on the free plan; otherwise it ends as 'done', 'failed', 'offline' or 'limited'.

@@ -11,6 +11,8 @@ import { createChecksStore } from '../checks.store';
 import { getRemoteSource } from '../remoteCheck.service';
 import { useStartCheck } from './useStartCheck';
 
+const isFlagged = ({ verdict }) => verdict === 'suspicious' || verdict === 'dangerous';
+
 function describeResult(result) {
   const reasonCodes = result.reasons.map((reason) => reason.code);
   const remoteSource = getRemoteSource(result);
@@ -24,7 +26,10 @@ function describeResult(result) {
       payloadType: result.payload?.type ?? null,
       isShortener: result.link?.isShortener ?? false,
     }),
+    canOpenDirectly: result.link !== null && !isFlagged(result) && !result.isFromFlaggedMessage,
+    hasFlaggedPayloadLink: result.payload !== null && result.links.some(isFlagged),
     hasWebRiskMatch: reasonCodes.includes(WEB_RISK_CODE),
+    isFlagged: isFlagged(result),
     isPending: result.remoteStatus === 'pending' && remoteSource !== null,
     remoteSource,
   };
@@ -33,10 +38,11 @@ function describeResult(result) {
 export function useResult(resultId) {
   const { t } = useTranslation('result');
   const { browser } = useServices();
-  const result = useFeatureStore(createChecksStore, (state) => state.results.get(resultId));
+  const storedResult = useFeatureStore(createChecksStore, (state) => state.results.get(resultId));
   const discardResult = useFeatureStore(createChecksStore, (state) => state.discardResult);
   const startCheck = useStartCheck();
   const [isConfirmingOpen, setIsConfirmingOpen] = useState(false);
+  const result = storedResult ? describeResult(storedResult) : null;
 
   // The unmasked input must not stay in memory after the screen closes or the app locks.
   useEffect(() => () => discardResult(resultId), [discardResult, resultId]);
@@ -51,19 +57,23 @@ export function useResult(resultId) {
   }
 
   function requestOpen() {
-    if (result.verdict === 'safe') confirmOpen();
+    if (result.canOpenDirectly) confirmOpen();
     else setIsConfirmingOpen(true);
   }
 
   async function checkLink(url) {
-    const { errorMessage } = await startCheck({ kind: 'url', input: url });
+    const { errorMessage } = await startCheck({
+      kind: 'url',
+      input: url,
+      isFromFlaggedMessage: result.isFlagged,
+    });
     if (errorMessage) showErrorToast(errorMessage);
   }
 
   return {
     allowance: useAllowance(),
     isConfirmingOpen,
-    result: result ? describeResult(result) : null,
+    result,
     cancelOpen: () => setIsConfirmingOpen(false),
     checkLink,
     confirmOpen,
