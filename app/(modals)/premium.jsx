@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { FadeIn } from '@/components/common/FadeIn';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
+import { ActivePlanNotice } from '@/components/premium/ActivePlanNotice';
 import { BenefitList } from '@/components/premium/BenefitList';
 import { PurchasePanel } from '@/components/premium/PurchasePanel';
 import { usePremium } from '@/features/plan/hooks/usePremium';
@@ -12,8 +13,10 @@ export default function PremiumRoute() {
   const { t } = useTranslation('premium');
   const premium = usePremium();
 
+  // The key returns the page to its top, where the confirmation is, after a purchase.
   return (
-    <Screen title={t('common:tiers.premium')}>
+    <Screen key={premium.tier} title={t('common:tiers.premium')}>
+      {premium.isPremium && <ActivePlanNotice expiresAt={premium.expiresAt} />}
       <AppText role="heading" variant="heading">
         {t('headline')}
       </AppText>

@@ -3,9 +3,23 @@ const WHITE = '#FFFFFF';
 const YELLOW = '#FACC15';
 const DEEP_RED = '#C81E1E';
 
+function toHexByte(value) {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
 function applyOpacity(hexColor, opacity) {
-  const alpha = Math.round(opacity * 255);
-  return hexColor + alpha.toString(16).padStart(2, '0');
+  return hexColor + toHexByte(opacity * 255);
+}
+
+/** Returns the opaque result of painting `hexColor` at `opacity` over `baseHexColor`. */
+function blendColors(hexColor, baseHexColor, opacity) {
+  const channels = [1, 3, 5].map((index) => {
+    const [value, baseValue] = [hexColor, baseHexColor].map((color) =>
+      parseInt(color.slice(index, index + 2), 16),
+    );
+    return toHexByte(value * opacity + baseValue * (1 - opacity));
+  });
+  return `#${channels.join('')}`;
 }
 
 function createTheme({ isDark, palette, tintOpacity, borderOpacity }) {
@@ -21,7 +35,8 @@ function createTheme({ isDark, palette, tintOpacity, borderOpacity }) {
 
   const createTint = (color) => ({
     foreground: color,
-    background: applyOpacity(color, tintOpacity),
+    // Over the light page's gray, a green tint would resemble the neutral one.
+    background: blendColors(color, isDark ? colors.page : colors.card, tintOpacity),
     border: applyOpacity(color, borderOpacity),
   });
 
@@ -77,10 +92,10 @@ export const LIGHT_THEME = createTheme({
     textSecondary: applyOpacity(INK, 0.72),
     textTertiary: applyOpacity(INK, 0.59),
     brandFill: '#EA6C0A',
-    brand: '#AA4B00',
-    blue: '#1D61D0',
+    brand: '#AE4D00',
+    blue: '#1E65D7',
     purple: '#7C3AED',
-    red: '#CB1119',
-    green: '#017832',
+    red: '#D0121A',
+    green: '#017B34',
   },
 });

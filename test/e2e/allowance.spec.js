@@ -9,7 +9,7 @@ test('acceptance 9: after 10 checks the button is disabled and the reset time is
   await getButton(page, 'Go back').click();
 
   await expect(getButton(page, 'Check')).toBeDisabled();
-  await expect(getText(page, 'resets tomorrow at 12:00 AM')).toBeVisible();
+  await expect(getText(page, 'resets at midnight (12:00 AM)')).toBeVisible();
 });
 
 test('the keyboard cannot submit past the limit', async ({ page }) => {

@@ -17,5 +17,5 @@ test('the keypad and Home render without the form, network and detection modules
   await renderApp(await createLockedServices());
   await enterPin(PIN);
 
-  expect(screen.getByText('Check before you tap.')).toBeOnTheScreen();
+  expect(screen.getByText('Spot a scam text')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ import {
 } from '../support/renderApp';
 import { openVault } from '../support/vaultServices';
 
-const HOME_TEXT = 'Check before you tap.';
+const HOME_TEXT = 'Spot a scam text';
 const LOCKED_TEXT = 'Hookless is locked';
 
 function queryMountedText(text) {

@@ -6,7 +6,7 @@ import { createLockedServices, PIN, rejectCalls } from '../support/appServices';
 import { enterPin, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { openVault, SAMPLE_ENTRIES } from '../support/vaultServices';
 
-const HOME_TEXT = 'Check before you tap.';
+const HOME_TEXT = 'Spot a scam text';
 
 let services;
 

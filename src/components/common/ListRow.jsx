@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
@@ -17,12 +18,13 @@ export function ListRow({
   isDestructive = false,
   ...containerProps
 }) {
+  const isTextLarge = useIsTextLarge();
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
   return (
     <Container style={styles.row} {...containerProps}>
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'red' : tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={isDestructive ? 'red' : tone} />}
       <View style={styles.text}>
         <AppText color={isDestructive ? 'red' : 'text'} variant="bodyStrong">
           {title}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { SPACING } from '@/theme/layout';
 import { goBack } from '@/utils/navigation';
 
@@ -9,6 +10,7 @@ import { IconButton } from './IconButton';
 
 export function ScreenHeader({ title, subtitle, action, isTab = false }) {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={[styles.header, isTab && styles.tabHeader]}>
@@ -17,7 +19,7 @@ export function ScreenHeader({ title, subtitle, action, isTab = false }) {
         <AppText role="heading" variant={isTab ? 'title' : 'subheading'}>
           {title}
         </AppText>
-        {subtitle && (
+        {subtitle && !isTextLarge && (
           <AppText color="textTertiary" variant="small">
             {subtitle}
           </AppText>

@@ -5,9 +5,8 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Meter } from '@/components/common/Meter';
 import { useTheme } from '@/hooks/useTheme';
-import { formatTime } from '@/utils/dates';
 
-export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted } }) {
+export function AllowanceCard({ allowance: { count, limit, isExhausted } }) {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
 
@@ -18,14 +17,15 @@ export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted 
         {t('allowance.title')}
       </AppText>
       <View accessible style={styles.usage}>
-        <AppText variant="display">{count} </AppText>
+        <AppText style={styles.count} variant="display">
+          {count}{' '}
+        </AppText>
         <AppText color="textSecondary">{t('allowance.used', { limit })}</AppText>
       </View>
       <Meter max={limit} value={count} />
       <AppText color="textSecondary" variant="small">
         {t(isExhausted ? 'allowance.exhausted' : 'allowance.remaining', {
           remaining: limit - count,
-          time: formatTime(resetAt),
         })}
       </AppText>
     </Card>
@@ -35,5 +35,6 @@ export function AllowanceCard({ allowance: { count, limit, resetAt, isExhausted 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 18 },
   strip: { height: 3, left: 0, position: 'absolute', right: 0, top: 0 },
+  count: { flexShrink: 0 },
   usage: { alignItems: 'baseline', flexDirection: 'row' },
 });

@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { LoadingState } from '@/components/common/LoadingState';
 import { ErrorNotice, Notice } from '@/components/common/Notice';
-import { formatDate } from '@/utils/dates';
 
 const FAILED_OUTCOMES = ['purchaseFailed', 'restoreFailed'];
-
-function ActivePlanNotice({ expiresAt }) {
-  const { t } = useTranslation('premium');
-  const message = expiresAt && t('active.message', { date: formatDate(expiresAt) });
-  return (
-    <Notice icon="check-circle" isAlert message={message} title={t('active.title')} tone="green" />
-  );
-}
 
 function StoreControls({ premium }) {
   const { t } = useTranslation('premium');
@@ -60,18 +52,20 @@ function StoreControls({ premium }) {
         onPress={premium.restorePurchases}
         variant="secondary"
       />
+      <AppText color="textTertiary" variant="caption">
+        {t('renewal')}
+      </AppText>
     </>
   );
 }
 
 export function PurchasePanel({ premium }) {
   const { t } = useTranslation('premium');
-  const { expiresAt, isPremium, outcome } = premium;
+  const { outcome } = premium;
   const OutcomeNotice = FAILED_OUTCOMES.includes(outcome) ? ErrorNotice : Notice;
 
   return (
     <>
-      {isPremium && <ActivePlanNotice expiresAt={expiresAt} />}
       {outcome && <OutcomeNotice isAlert message={t(`outcomes.${outcome}`)} />}
       <StoreControls premium={premium} />
     </>

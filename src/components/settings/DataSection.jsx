@@ -14,6 +14,12 @@ function ServerDeletionRow({ serverDeletion: { isPending, status, requestDeletio
 
   return (
     <>
+      {/* Above the row, so that it appears where the user tapped and never off screen. */}
+      {status !== 'idle' && (
+        <View style={styles.notice}>
+          <ServerDeletionNotice status={status} />
+        </View>
+      )}
       <ListRow
         disabled={isPending}
         icon="cloud-off"
@@ -23,11 +29,6 @@ function ServerDeletionRow({ serverDeletion: { isPending, status, requestDeletio
         title={t('serverDeletion.action')}
         trailing={false}
       />
-      {status !== 'idle' && (
-        <View style={styles.notice}>
-          <ServerDeletionNotice status={status} />
-        </View>
-      )}
     </>
   );
 }
@@ -60,5 +61,5 @@ export function DataSection({ serverDeletion, wipe }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingBottom: 14, paddingHorizontal: SPACING.section },
+  notice: { paddingHorizontal: SPACING.section, paddingTop: 14 },
 });

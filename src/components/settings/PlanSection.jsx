@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/ListRow';
 import { RowGroup } from '@/components/common/RowGroup';
 import { ROUTES } from '@/constants/routes';
-import { formatDate, formatTime } from '@/utils/dates';
+import { formatDate } from '@/utils/dates';
 
 function describePlan({ expiresAt, isPremium, tier }, t) {
   if (!expiresAt) return t(`common:tiers.${tier}`);
   return t(isPremium ? 'plan.activeUntil' : 'plan.endedOn', { date: formatDate(expiresAt) });
 }
 
-export function PlanSection({ allowance: { count, limit, resetAt }, plan }) {
+export function PlanSection({ allowance: { count, limit }, plan }) {
   const { t } = useTranslation('settings');
 
   return (
@@ -24,7 +24,7 @@ export function PlanSection({ allowance: { count, limit, resetAt }, plan }) {
       />
       <ListRow
         icon="activity"
-        subtitle={t('plan.usageDetail', { used: count, limit, time: formatTime(resetAt) })}
+        subtitle={t('plan.usageDetail', { used: count, limit })}
         title={t('plan.usage')}
       />
     </RowGroup>

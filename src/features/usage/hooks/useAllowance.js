@@ -16,5 +16,6 @@ export function useAllowance() {
 
   useDeadline(resetAt, resetCountIfNewDay);
 
-  return { count, limit, resetAt, tier, isExhausted: count >= limit };
+  // The count can exceed the limit on the day that premium expires.
+  return { count: Math.min(count, limit), limit, resetAt, tier, isExhausted: count >= limit };
 }
