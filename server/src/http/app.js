@@ -8,7 +8,7 @@ import {
   createRequestLogger,
   rejectUnknownRoute,
 } from './middleware.js';
-import { createApiRouter } from './routes.js';
+import { registerApiRoutes } from './routes.js';
 
 export function createApp({ config, logger, middleware, store, verifier, webRisk, ai }) {
   const app = express();
@@ -24,7 +24,7 @@ export function createApp({ config, logger, middleware, store, verifier, webRisk
   });
 
   app.use(createRateLimiter(config.rateLimitPerMinute), createBodyParser());
-  app.use(createApiRouter({ logger, store, verifier, webRisk, ai }));
+  registerApiRoutes(app, { logger, store, verifier, webRisk, ai });
   app.use(rejectUnknownRoute, createErrorHandler(logger));
   return app;
 }

@@ -1,5 +1,3 @@
-import { Router } from 'express';
-
 import { ApiError } from '../errors.js';
 import { createUsageCounter } from '../usage/counter.js';
 import { DAILY_LIMITS } from '../usage/dailyLimit.js';
@@ -16,7 +14,7 @@ function getBearerToken(request) {
 }
 
 /** `verifier`, `webRisk` and `ai` are null when their settings are missing. */
-export function createApiRouter({ logger, store, verifier, webRisk, ai }) {
+export function registerApiRoutes(app, { logger, store, verifier, webRisk, ai }) {
   const usageCounter = createUsageCounter(store, logger);
 
   async function getEntitledInstallId(request) {
@@ -37,9 +35,7 @@ export function createApiRouter({ logger, store, verifier, webRisk, ai }) {
     }
   }
 
-  const router = Router();
-
-  router.post('/threat/url', async (request, response) => {
+  app.post('/threat/url', async (request, response) => {
     const { installId, url } = parseRequest(request, threatBodySchema);
     await authorizeLookup(request, installId, webRisk);
     const threatTypes = await usageCounter.runCountedLookup(installId, () =>
@@ -48,24 +44,22 @@ export function createApiRouter({ logger, store, verifier, webRisk, ai }) {
     response.json({ match: threatTypes.length > 0, threatTypes });
   });
 
-  router.post('/ai/sms', async (request, response) => {
+  app.post('/ai/sms', async (request, response) => {
     const { installId, text } = parseRequest(request, smsBodySchema);
     await authorizeLookup(request, installId, ai);
     response.json(await usageCounter.runCountedLookup(installId, () => ai.analyzeMessage(text)));
   });
 
-  router.post('/usage', async (request, response) => {
+  app.post('/usage', async (request, response) => {
     const { installId } = parseRequest(request, usageBodySchema);
     const isPremium = (await getEntitledInstallId(request)) === installId;
     const limit = isPremium ? DAILY_LIMITS.premium : DAILY_LIMITS.free;
     response.json({ count: await usageCounter.countCheck(installId, limit), limit });
   });
 
-  router.post('/deletion', async (request, response) => {
+  app.post('/deletion', async (request, response) => {
     const { installId } = parseRequest(request, deletionBodySchema);
     await store.deleteInstallData(installId);
     response.json({ status: 'done' });
   });
-
-  return router;
 }

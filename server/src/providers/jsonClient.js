@@ -1,3 +1,5 @@
+import { EventEmitter } from 'node:events';
+
 import { Pool } from 'undici';
 
 import { ProviderError } from '../errors.js';
@@ -19,15 +21,19 @@ export function createJsonClient({ providerName, baseUrl, headers, timeoutMs, pa
   });
 
   async function sendRequest({ method, path, body }) {
+    // undici accepts an EventEmitter as a signal, which is cheaper to create than an AbortSignal.
+    const signal = new EventEmitter();
+    let hasTimedOut = false;
     // An idle timeout would not end a response that arrives slowly.
-    const controller = new AbortController();
-    const { signal } = controller;
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const timer = setTimeout(() => {
+      hasTimedOut = true;
+      signal.emit('abort');
+    }, timeoutMs);
     try {
       const response = await pool.request({ method, path: basePath + path, headers, body, signal });
       return { status: response.statusCode, text: await response.body.text() };
     } catch (error) {
-      const reason = signal.aborted ? `timeout after ${timeoutMs} ms` : (error.code ?? error.name);
+      const reason = hasTimedOut ? `timeout after ${timeoutMs} ms` : (error.code ?? error.name);
       throw new ProviderError(providerName, reason);
     } finally {
       clearTimeout(timer);
