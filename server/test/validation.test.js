@@ -110,3 +110,7 @@ test.each(['/unknown', '/usage', '/%zz'])('GET %s gets a JSON 404', async (path)
 test('responses carry security headers', async () => {
   await install.post('/usage').expect('X-Content-Type-Options', 'nosniff');
 });
+
+test('responses are not cacheable', async () => {
+  await install.post('/usage').expect('Cache-Control', 'no-store');
+});

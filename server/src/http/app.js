@@ -6,6 +6,7 @@ import {
   createErrorHandler,
   createRateLimiter,
   createRequestLogger,
+  disableCaching,
   rejectUnknownRoute,
 } from './middleware.js';
 import { registerApiRoutes } from './routes.js';
@@ -15,7 +16,7 @@ export function createApp({ config, logger, middleware, store, verifier, webRisk
   app.set('trust proxy', config.trustProxy);
   app.disable('etag');
 
-  app.use(...middleware, createRequestLogger(logger), helmet());
+  app.use(...middleware, createRequestLogger(logger), helmet(), disableCaching);
 
   // Registered before the rate limiter, so that a 503 here always means the database.
   app.get('/health', async (request, response) => {

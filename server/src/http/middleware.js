@@ -66,3 +66,9 @@ export function createErrorHandler(logger) {
     response.status(apiError.status).json(apiError);
   };
 }
+
+// iOS caches a response together with its request, and that cache outlives a wipe of the app.
+export function disableCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
