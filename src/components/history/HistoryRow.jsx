@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,7 @@ import { VERDICT_STYLES } from '@/theme/verdicts';
 import { summarizeCheck } from '@/utils/checkSummary';
 import { formatDateTime } from '@/utils/dates';
 
-export function HistoryRow({ record, onOpen, onDelete }) {
+export const HistoryRow = memo(function HistoryRow({ record, onOpen, onDelete }) {
   const { t } = useTranslation('history');
   const title = summarizeCheck(record);
 
@@ -34,7 +35,7 @@ export function HistoryRow({ record, onOpen, onDelete }) {
       </View>
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { flex: 1 },

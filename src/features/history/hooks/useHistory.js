@@ -1,19 +1,22 @@
 import { router, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useEffect, useState } from 'react';
 
 import { ROUTES } from '@/constants/routes';
 import { createChecksStore } from '@/features/checks/checks.store';
 import { usePlan } from '@/features/plan/hooks/usePlan';
 import { useFeatureStore, useInstance } from '@/hooks/useContainer';
+import { i18n } from '@/i18n';
 import { showErrorToast } from '@/utils/toast';
 
 import { createHistoryStore, MAX_HISTORY_BYTES, MAX_HISTORY_COUNT } from '../history.store';
 
 const RETENTION = { maxCount: MAX_HISTORY_COUNT, maxMegabytes: MAX_HISTORY_BYTES / 1_000_000 };
 
+function reportDeleteError() {
+  showErrorToast(i18n.t('history:deleteFailed'));
+}
+
 export function useHistory() {
-  const { t } = useTranslation('history');
   const { isPremium } = usePlan();
   const navigation = useNavigation();
   const checksStore = useInstance(createChecksStore);
@@ -26,13 +29,19 @@ export function useHistory() {
     load();
   }, [load]);
 
-  const reportDeleteError = () => showErrorToast(t('deleteFailed'));
-
-  function openRecord(record) {
-    if (!navigation.isFocused()) return;
-    checksStore.getState().putResult(record);
-    router.navigate({ pathname: ROUTES.result, params: { id: record.id } });
-  }
+  // Both are stable, so that adding or deleting one row does not re-render the others.
+  const deleteRecord = useCallback(
+    (record) => removeRecord(record.id).catch(reportDeleteError),
+    [removeRecord],
+  );
+  const openRecord = useCallback(
+    (record) => {
+      if (!navigation.isFocused()) return;
+      checksStore.getState().putResult(record);
+      router.navigate({ pathname: ROUTES.result, params: { id: record.id } });
+    },
+    [checksStore, navigation],
+  );
 
   function confirmClear() {
     setIsConfirmingClear(false);
@@ -51,7 +60,7 @@ export function useHistory() {
     unreadableCount,
     cancelClear: () => setIsConfirmingClear(false),
     confirmClear,
-    deleteRecord: (record) => removeRecord(record.id).catch(reportDeleteError),
+    deleteRecord,
     openRecord,
     requestClear: () => setIsConfirmingClear(true),
     retryLoad: load,
