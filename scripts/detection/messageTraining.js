@@ -27,7 +27,7 @@ const SAMPLE_WEIGHTS_BY_SOURCE = {
 };
 
 /** Fits the wording model to `rows` of `{ label, source, text }`. */
-export function fitWordingModel(rows) {
+function fitWordingModel(rows) {
   const examples = rows.map(({ label, source, text }) => ({
     features: extractWordingFeatures(parseMessage(text)),
     isPositive: label === 'scam',
