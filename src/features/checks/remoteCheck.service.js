@@ -25,10 +25,7 @@ export function createRemoteCheckService({ services: { network }, resolve }) {
     const { maskSecrets, removePrivateUrlParts } = await loadDetection();
     switch (getRemoteSource(result)) {
       case 'ai':
-        return applyAiAnalysis(
-          result,
-          await backend.analyzeMessage(maskSecrets('sms', result.input)),
-        );
+        return applyAiAnalysis(result, await backend.analyzeMessage(maskSecrets(result.input)));
       case 'webrisk':
         return applyThreatLookup(
           result,

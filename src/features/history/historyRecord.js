@@ -8,7 +8,7 @@ function maskLink({ input, normalizedUrl }, { removePrivateUrlParts }) {
 }
 
 function maskText({ kind, input, links, payload }, { analyzeInput, maskSecrets }) {
-  const maskedInput = maskSecrets(kind, input);
+  const maskedInput = maskSecrets(input);
   // Parsed again from the masked text, so that no field or URL can retain a secret.
   const masked = analyzeInput({ kind, input: maskedInput }, i18n.t);
 

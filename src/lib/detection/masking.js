@@ -65,10 +65,10 @@ function maskCodesAndLinks(text) {
 
 /**
  * Returns `input` with one-time codes, passwords and authenticator secrets masked, and without
- * the userinfo and fragment of its links. The result is never longer than `input`. Every `kind`
- * is treated alike, because a message can quote a QR payload and a QR code can hold a message.
+ * the userinfo and fragment of its links. The result is never longer than `input`. Messages and
+ * QR payloads are treated alike, because either can contain the other.
  */
-export function maskSecrets(kind, input) {
+export function maskSecrets(input) {
   const payloadText = maskPayloadSecrets(input);
   // Invisible characters inside a code or a link would otherwise hide it.
   const cleanedText = repairLinks(cleanText(payloadText));

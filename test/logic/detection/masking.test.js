@@ -52,7 +52,7 @@ test.each([
   ['Tap https://example.org/a?otp=481920&lang=en', 'Tap https://example.org/a?otp=••••••&lang=en'],
   ['Tap to verify: https://example.org/v/481920', 'Tap to verify: https://example.org/v/••••••'],
 ])('masks the code in %j', (input, expected) => {
-  expect(maskSecrets('sms', input)).toBe(expected);
+  expect(maskSecrets(input)).toBe(expected);
 });
 
 test.each([
@@ -66,7 +66,7 @@ test.each([
   'or call 0800 555 0143',
   'or call +44 7700 900123',
 ])('keeps %j beside a code', (detail) => {
-  expect(maskSecrets('sms', `OTP 481920 ${detail}`)).toBe(`OTP •••••• ${detail}`);
+  expect(maskSecrets(`OTP 481920 ${detail}`)).toBe(`OTP •••••• ${detail}`);
 });
 
 test.each([
@@ -79,7 +79,7 @@ test.each([
   'It’s “fine” 👨\u200d👩\u200d👧\r\nSee you',
   'Write to ana@example.org',
 ])('returns %j unchanged', (input) => {
-  expect(maskSecrets('sms', input)).toBe(input);
+  expect(maskSecrets(input)).toBe(input);
 });
 
 test.each([
@@ -96,7 +96,7 @@ test.each([
     'sms:555?body=https%3A%2F%2Fexample.org%2Fa',
   ],
 ])('removes the userinfo and fragment from %j', (input, expected) => {
-  expect(maskSecrets('qr', input)).toBe(expected);
+  expect(maskSecrets(input)).toBe(expected);
 });
 
 test.each([
@@ -118,5 +118,5 @@ test.each([
   ['OtpAuth-Migration://offline?Data=CjEK%2BCkhl', 'OtpAuth-Migration://offline?Data=••••••'],
   ['sms:555?body=My%20code%20is%2048192077', 'sms:555?body=My%20code%20is%20••••••'],
 ])('masks the secret in the payload %j', (input, expected) => {
-  expect(maskSecrets('qr', input)).toBe(expected);
+  expect(maskSecrets(input)).toBe(expected);
 });

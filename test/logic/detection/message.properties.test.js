@@ -66,7 +66,7 @@ function createWifiPayload(password) {
 test('masking never lengthens a text', () => {
   fc.assert(
     fc.property(hostileText, (text) => {
-      expect(maskSecrets('sms', text).length).toBeLessThanOrEqual(text.length);
+      expect(maskSecrets(text).length).toBeLessThanOrEqual(text.length);
     }),
     RUN_OPTIONS,
   );
@@ -86,7 +86,7 @@ test('any accepted QR payload is a link or has a field to show', () => {
 test('a one-time code never survives masking', () => {
   fc.assert(
     fc.property(prose, oneTimeCode, prose, (before, code, after) => {
-      expect(maskSecrets('sms', `${before} code: ${code} ${after}`)).not.toContain(code);
+      expect(maskSecrets(`${before} code: ${code} ${after}`)).not.toContain(code);
     }),
     RUN_OPTIONS,
   );
@@ -127,7 +127,7 @@ test('an escaped Wi-Fi password is read back exactly', () => {
 test('a masked Wi-Fi payload is the same for every password', () => {
   fc.assert(
     fc.property(wifiPassword, (password) => {
-      expect(maskSecrets('qr', createWifiPayload(password))).toBe('WIFI:T:WPA;P:••••••;S:Loft;;');
+      expect(maskSecrets(createWifiPayload(password))).toBe('WIFI:T:WPA;P:••••••;S:Loft;;');
     }),
     RUN_OPTIONS,
   );

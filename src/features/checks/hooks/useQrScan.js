@@ -16,7 +16,7 @@ import { useStartCheck } from './useStartCheck';
 async function createChoices(payloads) {
   const { analyzeInput, maskSecrets } = await loadDetection();
   return payloads.map((payload) => {
-    const input = maskSecrets('qr', payload);
+    const input = maskSecrets(payload);
     const analysis = analyzeInput({ kind: 'qr', input }, i18n.t);
     // Two links in one picture often differ only in their paths.
     return { payload, preview: analysis.normalizedUrl ?? summarizeCheck({ ...analysis, input }) };
