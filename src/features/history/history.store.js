@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { STORAGE_KEYS } from '@/lib/storage/keys';
-import { parseRecord, serializeRecord } from '@/lib/storage/records';
+import { listRecordKeys, parseRecord, removeRecords, serializeRecord } from '@/lib/storage/records';
 import { createTaskQueue } from '@/utils/taskQueue';
 
 export const MAX_HISTORY_COUNT = 1000;
@@ -46,20 +46,10 @@ export function createHistoryStore({ services: { storage } }) {
     return overflowIndex === -1 ? records.length : overflowIndex;
   }
 
-  async function listStorageKeys() {
-    const keys = await storage.getAllKeys();
-    return keys.filter((key) => key.startsWith(STORAGE_KEYS.historyPrefix));
-  }
-
-  async function removeKeys(keys) {
-    // AsyncStorage rejects an empty list.
-    if (keys.length > 0) await storage.multiRemove(keys);
-  }
-
   return createStore((set, get) => {
     async function ensureLoaded() {
       if (get().status === 'ready') return;
-      const keys = await listStorageKeys();
+      const keys = await listRecordKeys(storage, STORAGE_KEYS.historyPrefix);
       const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
       // A damaged row, or one from a newer release, stays in storage and is reported as a count.
       const records = rows.map(([, text]) => parseRecordOrNull(text)).filter(Boolean);
@@ -73,7 +63,10 @@ export function createHistoryStore({ services: { storage } }) {
       const retainedCount = countRetained(records, newRecord);
       await storage.setItem(getStorageKey(newRecord.id), serializeRecord(newRecord));
       set({ records: [newRecord, ...records.slice(0, retainedCount)].sort(compareNewestFirst) });
-      await removeKeys(records.slice(retainedCount).map((record) => getStorageKey(record.id)));
+      await removeRecords(
+        storage,
+        records.slice(retainedCount).map((record) => getStorageKey(record.id)),
+      );
     }
 
     async function removeRecord(recordId) {
@@ -82,7 +75,7 @@ export function createHistoryStore({ services: { storage } }) {
     }
 
     async function clearRecords() {
-      await removeKeys(await listStorageKeys());
+      await removeRecords(storage, await listRecordKeys(storage, STORAGE_KEYS.historyPrefix));
       set({ records: [], unreadableCount: 0 });
     }
 

@@ -1,5 +1,5 @@
 import { KEYSTORE_KEYS, STORAGE_KEY_PREFIX, STORAGE_KEYS } from '@/lib/storage/keys';
-import { writeRecord } from '@/lib/storage/records';
+import { listRecordKeys, removeRecords, writeRecord } from '@/lib/storage/records';
 import { removeEncryptedFiles, removeKeystoreItems } from '@/lib/storage/secrets';
 
 const LAST_REMOVED_KEYS = [
@@ -13,10 +13,8 @@ function isDataKey(key) {
 }
 
 async function removeStorageData(storage) {
-  const keys = await storage.getAllKeys();
-  const dataKeys = keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX) && isDataKey(key));
-  // AsyncStorage rejects an empty list.
-  if (dataKeys.length > 0) await storage.multiRemove(dataKeys);
+  const keys = await listRecordKeys(storage, STORAGE_KEY_PREFIX);
+  await removeRecords(storage, keys.filter(isDataKey));
 }
 
 export function writeWipeMarker({ storage }) {

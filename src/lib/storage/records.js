@@ -22,3 +22,13 @@ export async function readRecord(store, key) {
 export function writeRecord(store, key, data) {
   return store.setItem(key, serializeRecord(data));
 }
+
+export async function listRecordKeys(storage, prefix) {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+export async function removeRecords(storage, keys) {
+  // AsyncStorage rejects an empty list.
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
