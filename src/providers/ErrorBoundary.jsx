@@ -12,6 +12,6 @@ export class ErrorBoundary extends Component {
 
   render() {
     if (!this.state.hasError) return this.props.children;
-    return <CrashScreen retry={() => this.setState({ hasError: false })} />;
+    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
   }
 }

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureScreen, ProgressScreen } from '@/components/lock/StatusScreens';
+import { FailureScreen, ProgressScreen } from '@/components/common/StatusScreens';
 import { useLifecycle } from '@/features/startup/hooks/useLifecycle';
 
 /** Mounts `children` only while the container is running: after startup, and outside a wipe. */

@@ -1,22 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { EmptyState } from './EmptyState';
-import { Screen } from './Screen';
+import { FailureScreen } from './StatusScreens';
 
 // The error itself is not shown, because its message could contain user input.
-export function CrashScreen({ retry }) {
+export function CrashScreen({ onRetry }) {
   const { t } = useTranslation();
-  return (
-    <Screen>
-      <EmptyState
-        icon="alert-circle"
-        message={t('crash.message')}
-        title={t('crash.title')}
-        tone="red"
-      >
-        <Button label={t('retry')} onPress={retry} />
-      </EmptyState>
-    </Screen>
-  );
+  return <FailureScreen message={t('crash.message')} onRetry={onRetry} title={t('crash.title')} />;
 }

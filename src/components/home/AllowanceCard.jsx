@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Meter } from '@/components/common/Meter';
-import { useTheme } from '@/hooks/useTheme';
 
 export function AllowanceCard({ allowance: { count, limit, isExhausted } }) {
   const { t } = useTranslation('home');
-  const { colors } = useTheme();
 
   return (
-    <Card style={styles.card}>
-      <View style={[styles.strip, { backgroundColor: colors.brandFill }]} />
+    <Card hasBrandStrip style={styles.card}>
       <AppText color="textTertiary" variant="overline">
         {t('allowance.title')}
       </AppText>
@@ -34,7 +31,6 @@ export function AllowanceCard({ allowance: { count, limit, isExhausted } }) {
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingTop: 18 },
-  strip: { height: 3, left: 0, position: 'absolute', right: 0, top: 0 },
   count: { flexShrink: 0 },
   usage: { alignItems: 'baseline', flexDirection: 'row' },
 });

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { FailureScreen, ProgressScreen } from '@/components/common/StatusScreens';
 import { WipeDialog } from '@/components/privacy/WipeDialog';
 
 import { ForgotPinScreen } from './ForgotPinScreen';
 import { PinPrompt } from './PinPrompt';
-import { FailureScreen, ProgressScreen } from './StatusScreens';
 
 export function LockScreen({ lockScreen }) {
   const { t } = useTranslation('lock');

@@ -6,6 +6,8 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorNotice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 
+import { ScanImageButton } from './ScanImageButton';
+
 export function ScannerUnavailable({ scan }) {
   const { t } = useTranslation('checks');
   const { allowance, cameraStatus, errorMessage } = scan;
@@ -23,14 +25,7 @@ export function ScannerUnavailable({ scan }) {
           <Button icon="settings" label={t('qr.openSettings')} onPress={scan.openSettings} />
         )}
         {errorMessage && <ErrorNotice message={errorMessage} />}
-        <Button
-          disabled={allowance.isExhausted}
-          icon="image"
-          isBusy={scan.isReadingImage}
-          label={t('qr.scanPicture')}
-          onPress={scan.scanImage}
-          variant="secondary"
-        />
+        <ScanImageButton scan={scan} />
       </EmptyState>
     </Screen>
   );

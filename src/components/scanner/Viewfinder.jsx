@@ -12,6 +12,7 @@ import { ThemeContext } from '@/hooks/useTheme';
 import { DARK_THEME } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/layout';
 
+import { ScanImageButton } from './ScanImageButton';
 import { TargetFrame } from './TargetFrame';
 
 // The controls sit on a darkened camera image, so they use the dark theme in both appearances.
@@ -63,13 +64,7 @@ export function Viewfinder({ scan }) {
                 onPress={scan.toggleTorch}
                 variant={isTorchOn ? 'primary' : 'secondary'}
               />
-              <Button
-                icon="image"
-                isBusy={scan.isReadingImage}
-                label={t('qr.scanPicture')}
-                onPress={scan.scanImage}
-                variant="secondary"
-              />
+              <ScanImageButton scan={scan} />
             </Columns>
           </View>
         </ScrollView>
